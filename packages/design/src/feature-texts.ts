@@ -1,0 +1,25 @@
+import type { FeatureId } from '@nearside/protocol';
+
+export const PRODUCT_NAME = 'Nearside';
+export const TAGLINE = 'Your phone, on your computer.';
+
+export const FEATURE_TEXTS: Record<FeatureId, { name: string; description: string }> = {
+  messages: { name: 'Messages', description: 'Read and answer texts' },
+  calls: { name: 'Calls', description: 'Place and answer calls' },
+  notifications: { name: 'Notifications', description: 'See, answer and dismiss them' },
+  photos: { name: 'Photos', description: 'Browse your newest pictures' },
+  files: { name: 'Files', description: 'Send files both ways' },
+  clipboard: { name: 'Clipboard', description: 'Copy on one, paste on the other' },
+  apps: { name: 'Apps', description: 'Open phone apps on the computer' },
+  screen: { name: 'Screen', description: 'See and control this phone' },
+  a11y: { name: 'Screen reader', description: 'Use phone apps by keyboard and speech' },
+};
+
+export type ConnectionStatus = 'lan' | 'relay' | 'offline' | 'paused';
+
+export const CONNECTION_TEXTS: Record<ConnectionStatus, string> = {
+  lan: 'Connected via local network',
+  relay: 'Connected via relay',
+  offline: 'Offline',
+  paused: 'Paused',
+};

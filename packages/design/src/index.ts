@@ -1,0 +1,6 @@
+export * from './avatars';
+export * from './feature-texts';
+export * from './formatters';
+export * from './mark';
+export * from './palettes';
+export * from './tokens';
