@@ -13,6 +13,9 @@ export const FEATURE_TEXTS: Record<FeatureId, { name: string; description: strin
   apps: { name: 'Apps', description: 'Open phone apps on the computer' },
   screen: { name: 'Screen', description: 'See and control this phone' },
   a11y: { name: 'Screen reader', description: 'Use phone apps by keyboard and speech' },
+  media: { name: 'Media', description: 'Control what is playing' },
+  ring: { name: 'Find phone', description: 'Ring this phone from the computer' },
+  links: { name: 'Links', description: 'Open web pages on the other device' },
 };
 
 export type ConnectionStatus = 'lan' | 'relay' | 'offline' | 'paused';
