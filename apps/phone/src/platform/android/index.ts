@@ -1,0 +1,35 @@
+import type { AppServices } from '../app-services';
+import { createAppLifecycle } from './app-lifecycle';
+import { createBackend } from './backend';
+import { createCamera } from './camera';
+import { createDatabase } from './database';
+import { createDevice } from './device';
+import { createDiscovery } from './discovery';
+import { createHaptics } from './haptics';
+import { createLanClient } from './lan-client';
+import { createLinkService } from './link-service';
+import { createNetwork } from './network';
+import { createNotifier } from './notifier';
+import { createPermissions } from './permissions';
+import { createScheduler } from './scheduler';
+import { createSecretStore } from './secret-store';
+
+/** Also runs in a headless start, so no factory may need an activity or a permission. */
+export function createAndroidServices(): AppServices {
+  return {
+    scheduler: createScheduler(),
+    database: createDatabase(),
+    secrets: createSecretStore(),
+    lan: createLanClient(),
+    discovery: createDiscovery(),
+    backend: createBackend(),
+    network: createNetwork(),
+    permissions: createPermissions(),
+    device: createDevice(),
+    lifecycle: createAppLifecycle(),
+    linkService: createLinkService(),
+    notifier: createNotifier(),
+    camera: createCamera(),
+    haptics: createHaptics(),
+  };
+}
