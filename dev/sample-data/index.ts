@@ -1,0 +1,9 @@
+import type { SimulatedPhone } from '../stand-ins/phone';
+
+/** Each loader fills one stand-in with fictional content. It runs in Node and in the browser. */
+const SAMPLE_DATA_LOADERS: ((phone: SimulatedPhone) => void | Promise<void>)[] = [];
+
+/** Runs before the runtime starts. */
+export async function loadSampleData(phone: SimulatedPhone): Promise<void> {
+  for (const load of SAMPLE_DATA_LOADERS) await load(phone);
+}

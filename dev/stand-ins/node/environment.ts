@@ -1,0 +1,26 @@
+import { join } from 'node:path';
+import type { Backend, Scheduler } from '@nearside/link';
+import type { PhoneEnvironment } from '../phone/environment';
+import { createSecretsStandIn } from '../phone/secrets';
+import { openNodeDatabase } from './database';
+import { createFileStateStorage } from './file-state-storage';
+import { nodeLanClient } from './lan-client';
+
+export interface NodeEnvironmentOptions {
+  /** Holds everything that the phone stores. */
+  directory: string;
+  clock: Scheduler;
+  backend: Backend | null;
+}
+
+export function createNodeEnvironment({ directory, clock, backend }: NodeEnvironmentOptions) {
+  const stateStorage = createFileStateStorage(join(directory, 'system'));
+  return {
+    clock,
+    backend,
+    stateStorage,
+    secrets: createSecretsStandIn(stateStorage),
+    database: openNodeDatabase(join(directory, 'nearside.db')),
+    lan: nodeLanClient,
+  } satisfies PhoneEnvironment;
+}

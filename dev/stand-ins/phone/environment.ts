@@ -1,0 +1,17 @@
+import type { Backend, LanClient, Scheduler, SecretStore } from '@nearside/link';
+import type { Database } from '@nearside/phone/src/platform/database';
+
+export type StateStorage = Pick<Storage, 'getItem' | 'setItem' | 'removeItem'>;
+
+/** What differs between Node and the browser. Each entry point supplies one. */
+export interface PhoneEnvironment {
+  clock: Scheduler;
+  database: Database;
+  secrets: SecretStore;
+  /** Real sockets. The network stand-in decides whether traffic reaches them. */
+  lan: LanClient;
+  /** Null without the emulators. */
+  backend: Backend | null;
+  /** Holds the operating system's state, which outlives the app's process. */
+  stateStorage: StateStorage;
+}

@@ -1,0 +1,33 @@
+import type { PhoneServices } from '@nearside/phone/src/platform/services';
+import { createBackendStandIn } from './backend';
+import { createCameraStandIn } from './camera';
+import { createStandInContext, type PhoneOptions } from './context';
+import { createDeviceStandIn } from './device';
+import { createDiscoveryStandIn } from './discovery';
+import type { PhoneEnvironment } from './environment';
+import { createHapticsStandIn } from './haptics';
+import { createLanStandIn } from './lan';
+import { createLinkServiceStandIn } from './link-service';
+import { createNotifierStandIn } from './notifier';
+
+export type SimulatedPhone = ReturnType<typeof createSimulatedPhone>;
+
+/** Builds every stand-in. The result is the runtime's services, and outlives the runtime. */
+export function createSimulatedPhone(environment: PhoneEnvironment, options: PhoneOptions = {}) {
+  const context = createStandInContext(environment, options);
+  const { lifecycle, network, permissions } = context;
+
+  return {
+    ...context,
+    database: environment.database,
+    secrets: environment.secrets,
+    lan: createLanStandIn(environment.lan, network),
+    backend: environment.backend && createBackendStandIn(environment.backend, network),
+    discovery: createDiscoveryStandIn(network),
+    device: createDeviceStandIn(environment.stateStorage, options),
+    linkService: createLinkServiceStandIn(environment.stateStorage, lifecycle, permissions),
+    notifier: createNotifierStandIn(lifecycle, permissions),
+    camera: createCameraStandIn(permissions),
+    haptics: createHapticsStandIn(),
+  } satisfies PhoneServices & Record<string, unknown>;
+}
