@@ -1,0 +1,8 @@
+export * from './dialogs';
+export * from './errors';
+export type * from './feature-ui';
+export * from './FeatureGate';
+export * from './navigation';
+export * from './phones';
+export * from './shortcuts';
+export * from './use-now';
