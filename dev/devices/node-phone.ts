@@ -18,7 +18,7 @@ export async function startNodePhone(
 ) {
   const environment = createNodeEnvironment(environmentOptions);
   const standIns = createSimulatedPhone(environment, options);
-  if (!environment.backend) await seedSupportedModels(environment.database);
+  if (!standIns.backend) await seedSupportedModels(environment.database);
   await options.prepare?.(standIns);
 
   let isRunning = true;

@@ -3,6 +3,7 @@
 import { systemScheduler } from '@nearside/link';
 import { Command } from 'commander';
 import { startDesktop } from '../devices/desktop';
+import { loadEmulatorBackend } from '../devices/emulator-backend';
 import { allowPairing, createOffer, waitUntilConnected } from '../devices/pairing';
 import { resolveUserPath, waitForShutdown } from '../process';
 import type { ListeningReport } from './processes';
@@ -23,11 +24,9 @@ const options = new Command()
   }>();
 
 const { dataDirectory, host, port, uiDirectory } = options;
-const backend = options.emulators
-  ? (await import('../devices/emulator-backend')).createEmulatorBackend().backend
-  : null;
+const createBackend = options.emulators ? await loadEmulatorBackend() : null;
 const desktop = await startDesktop(
-  { dataDirectory, clock: systemScheduler, backend },
+  { dataDirectory, clock: systemScheduler, createBackend },
   { host, port, uiDirectory, addresses: [host], onQuit: () => process.exit(0) },
 );
 void waitForShutdown()

@@ -2,6 +2,7 @@
 import { systemScheduler } from '@nearside/link';
 import { endpointSchema, type Endpoint } from '@nearside/protocol';
 import { Command } from 'commander';
+import { loadEmulatorBackend } from '../devices/emulator-backend';
 import { startNodePhone } from '../devices/node-phone';
 import { pairWithQrCode, waitUntilConnected } from '../devices/pairing';
 import { resolveUserPath, waitForShutdown } from '../process';
@@ -22,11 +23,9 @@ const {
   .parse()
   .opts<{ dataDirectory: string; qrCode?: string; endpoint?: Endpoint; emulators?: true }>();
 
-const backend = emulators
-  ? (await import('../devices/emulator-backend')).createEmulatorBackend().backend
-  : null;
+const createBackend = emulators ? await loadEmulatorBackend() : null;
 const phone = await startNodePhone(
-  { directory, clock: systemScheduler, backend },
+  { directory, clock: systemScheduler, createBackend },
   {
     async prepare(standIns) {
       if (endpoint) standIns.discovery.setAnnouncements([endpoint]);

@@ -2,6 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startDesktop, type Desktop, type DesktopOptions } from '@nearside/dev/devices/desktop';
+import { loadEmulatorBackend } from '@nearside/dev/devices/emulator-backend';
 import {
   startNodePhone,
   type NodePhone,
@@ -23,16 +24,7 @@ export async function createTestbed({ hasBackend = false }: TestbedOptions = {})
   const clock = createClock();
   const desktops: Desktop[] = [];
   const phones: NodePhone[] = [];
-  const cleanups: (() => Promise<void>)[] = [];
-
-  async function createBackend() {
-    if (!hasBackend) return null;
-    // Loaded on demand, because most tests do not need the Firebase SDK.
-    const { createEmulatorBackend } = await import('@nearside/dev/devices/emulator-backend');
-    const { backend, dispose } = createEmulatorBackend();
-    cleanups.push(dispose);
-    return backend;
-  }
+  const createBackend = hasBackend ? await loadEmulatorBackend() : null;
 
   const listEndpoints = () =>
     desktops.flatMap(({ services }) => services.network.store.getState().endpoints);
@@ -47,10 +39,7 @@ export async function createTestbed({ hasBackend = false }: TestbedOptions = {})
 
     async addDesktop(options?: DesktopOptions): Promise<Desktop> {
       const dataDirectory = await mkdtemp(join(directory, 'desktop-'));
-      const desktop = await startDesktop(
-        { dataDirectory, clock, backend: await createBackend() },
-        options,
-      );
+      const desktop = await startDesktop({ dataDirectory, clock, createBackend }, options);
       desktops.push(desktop);
       desktop.services.network.store.subscribe(announce);
       announce();
@@ -60,7 +49,7 @@ export async function createTestbed({ hasBackend = false }: TestbedOptions = {})
     async addPhone(options?: NodePhoneOptions): Promise<NodePhone> {
       const phoneDirectory = await mkdtemp(join(directory, 'phone-'));
       const phone = await startNodePhone(
-        { directory: phoneDirectory, clock, backend: await createBackend() },
+        { directory: phoneDirectory, clock, createBackend },
         options,
       );
       phones.push(phone);
@@ -82,7 +71,6 @@ export async function createTestbed({ hasBackend = false }: TestbedOptions = {})
     async dispose(): Promise<void> {
       await Promise.all(phones.map((phone) => phone.stop()));
       await Promise.all(desktops.map((desktop) => desktop.stop()));
-      await Promise.all(cleanups.map((cleanup) => cleanup()));
       clock.cancelTimers();
       await Promise.all(phones.map((phone) => phone.dispose()));
       await rm(directory, { recursive: true, force: true, maxRetries: 3 });

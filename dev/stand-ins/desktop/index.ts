@@ -2,8 +2,9 @@ import { join } from 'node:path';
 import type { DesktopServices } from '@nearside/desktop/src/main/os/services';
 import { createFileLogger } from '@nearside/desktop/src/main/storage/file-logger';
 import { createFileSecretStore } from '@nearside/desktop/src/main/storage/file-secret-store';
-import type { Backend, Scheduler } from '@nearside/link';
+import type { Scheduler } from '@nearside/link';
 import { GB } from '@nearside/protocol';
+import type { BackendFactory } from '../backend-factory';
 import { createSchedulerStandIn } from '../clock';
 import { createAlertPresenterStandIn } from './alert-presenter';
 import { createLocalNetworkStandIn } from './local-network';
@@ -20,7 +21,7 @@ export interface ComputerOptions {
 export interface ComputerEnvironment {
   dataDirectory: string;
   clock: Scheduler;
-  backend: Backend | null;
+  createBackend: BackendFactory | null;
 }
 
 export type SimulatedComputer = ReturnType<typeof createSimulatedComputer>;
@@ -30,7 +31,7 @@ export function createSimulatedComputer(
   environment: ComputerEnvironment,
   options: ComputerOptions = {},
 ) {
-  const { dataDirectory, clock, backend } = environment;
+  const { dataDirectory, clock, createBackend } = environment;
   const scheduler = createSchedulerStandIn(clock);
   const logger = createFileLogger(dataDirectory, scheduler);
 
@@ -40,7 +41,7 @@ export function createSimulatedComputer(
     defaultDownloadDirectory: join(dataDirectory, 'Downloads'),
     scheduler,
     logger,
-    backend,
+    backend: createBackend?.({ scheduler, logger }) ?? null,
     secrets: createFileSecretStore(dataDirectory, logger),
     network: createLocalNetworkStandIn(options.addresses ?? ['127.0.0.1']),
     alertPresenter: createAlertPresenterStandIn(),

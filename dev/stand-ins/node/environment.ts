@@ -1,5 +1,6 @@
 import { join } from 'node:path';
-import type { Backend, Scheduler } from '@nearside/link';
+import type { Scheduler } from '@nearside/link';
+import type { BackendFactory } from '../backend-factory';
 import type { PhoneEnvironment } from '../phone/environment';
 import { createSecretsStandIn } from '../phone/secrets';
 import { openNodeDatabase } from './database';
@@ -10,14 +11,14 @@ export interface NodeEnvironmentOptions {
   /** Holds everything that the phone stores. */
   directory: string;
   clock: Scheduler;
-  backend: Backend | null;
+  createBackend: BackendFactory | null;
 }
 
-export function createNodeEnvironment({ directory, clock, backend }: NodeEnvironmentOptions) {
+export function createNodeEnvironment({ directory, clock, createBackend }: NodeEnvironmentOptions) {
   const stateStorage = createFileStateStorage(join(directory, 'system'));
   return {
     clock,
-    backend,
+    createBackend,
     stateStorage,
     secrets: createSecretsStandIn(stateStorage),
     database: openNodeDatabase(join(directory, 'nearside.db')),

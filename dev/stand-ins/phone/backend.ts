@@ -1,9 +1,9 @@
 import type { Backend, ChannelListener, RelayRoom } from '@nearside/link';
 import { LinkError, type ErrorCode } from '@nearside/protocol';
+import type { StandInContext } from './context';
 import type { NetworkStandIn } from './network';
 
-/** The real backend, reachable only while `network` has internet access. */
-export function createBackendStandIn(backend: Backend, network: NetworkStandIn): Backend {
+function gateBackend(backend: Backend, network: NetworkStandIn): Backend {
   /** A cut during `call` loses the response, although the server may have acted. */
   async function callOnline<Result>(
     call: () => Promise<Result>,
@@ -76,4 +76,14 @@ export function createBackendStandIn(backend: Backend, network: NetworkStandIn):
     getSupportedModels: () => callOnline(() => backend.getSupportedModels()),
     submitFeedback: (feedback) => callOnline(() => backend.submitFeedback(feedback)),
   };
+}
+
+/** The real backend, reachable only while the phone has internet access. */
+export function createBackendStandIn({
+  environment,
+  scheduler,
+  network,
+}: StandInContext): Backend | null {
+  const backend = environment.createBackend?.({ scheduler, logger: { log: () => {} } });
+  return backend ? gateBackend(backend, network) : null;
 }

@@ -1,5 +1,6 @@
-import type { Backend, LanClient, Scheduler, SecretStore } from '@nearside/link';
+import type { LanClient, Scheduler, SecretStore } from '@nearside/link';
 import type { Database } from '@nearside/phone/src/platform/database';
+import type { BackendFactory } from '../backend-factory';
 
 export type StateStorage = Pick<Storage, 'getItem' | 'setItem' | 'removeItem'>;
 
@@ -11,7 +12,7 @@ export interface PhoneEnvironment {
   /** Real sockets. The network stand-in decides whether traffic reaches them. */
   lan: LanClient;
   /** Null without the emulators. */
-  backend: Backend | null;
+  createBackend: BackendFactory | null;
   /** Holds the operating system's state, which outlives the app's process. */
   stateStorage: StateStorage;
 }

@@ -22,7 +22,7 @@ export function createSimulatedPhone(environment: PhoneEnvironment, options: Pho
     database: environment.database,
     secrets: environment.secrets,
     lan: createLanStandIn(environment.lan, network),
-    backend: environment.backend && createBackendStandIn(environment.backend, network),
+    backend: createBackendStandIn(context),
     discovery: createDiscoveryStandIn(network),
     device: createDeviceStandIn(environment.stateStorage, options),
     linkService: createLinkServiceStandIn(environment.stateStorage, lifecycle, permissions),

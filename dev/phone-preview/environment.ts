@@ -1,0 +1,21 @@
+import { createFirebaseBackend } from '@nearside/link/firebase';
+import type { PreviewConfig } from '../preview-server/api';
+import { createClock } from '../stand-ins/clock';
+import type { PhoneEnvironment } from '../stand-ins/phone/environment';
+import { createSecretsStandIn } from '../stand-ins/phone/secrets';
+import { openBrowserDatabase } from './database';
+import { browserLanClient } from './server-client';
+
+export type BrowserEnvironment = Awaited<ReturnType<typeof createBrowserEnvironment>>;
+
+export async function createBrowserEnvironment({ firebase }: PreviewConfig) {
+  const clock = createClock();
+  return {
+    clock,
+    createBackend: firebase && createFirebaseBackend.bind(null, firebase),
+    stateStorage: localStorage,
+    secrets: createSecretsStandIn(localStorage),
+    database: await openBrowserDatabase(),
+    lan: browserLanClient,
+  } satisfies PhoneEnvironment;
+}

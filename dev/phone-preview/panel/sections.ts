@@ -1,0 +1,16 @@
+import type { ComponentType } from 'react';
+import { CameraSection } from './CameraSection';
+import type { SectionProps } from './controls';
+import { DeviceSection } from './DeviceSection';
+import { NetworkSection } from './NetworkSection';
+import { PermissionsSection } from './PermissionsSection';
+import { ShadeSection } from './ShadeSection';
+
+/** The panel's sections, in the order shown. */
+export const SECTIONS: ComponentType<SectionProps>[] = [
+  CameraSection,
+  NetworkSection,
+  DeviceSection,
+  ShadeSection,
+  PermissionsSection,
+];

@@ -1,0 +1,31 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './dev/chromium';
+
+// Workers inherit the variable, so that concurrent runs keep separate output directories.
+process.env.NEARSIDE_RUN_ID ??= String(process.pid);
+
+export default defineConfig({
+  outputDir: `test-results/${process.env.NEARSIDE_RUN_ID}`,
+  testMatch: '*.spec.ts',
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    actionTimeout: 30_000,
+    locale: 'en-US',
+    screenshot: 'only-on-failure',
+    viewport: { width: 1280, height: 800 },
+    launchOptions: { executablePath: findChromium(), chromiumSandbox: process.getuid?.() !== 0 },
+  },
+  projects: [
+    { name: 'acceptance', testDir: 'e2e/acceptance' },
+    { name: 'features', testDir: 'e2e/features' },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      use: { contextOptions: { reducedMotion: 'reduce' } },
+    },
+  ],
+});
