@@ -1,0 +1,96 @@
+/** Every error code, with the text that users see for it on either device. */
+const ERROR_TEXTS = {
+  // Link
+  offline: 'Not connected',
+  paused: 'Nearside is paused on the phone',
+  timeout: 'The other device did not answer in time',
+  outcome_unknown: 'The connection was lost before the other device confirmed',
+  cancelled: 'Cancelled',
+  unsupported: 'Update Nearside on both devices to use this',
+  update_required: 'Update Nearside on both devices to connect',
+  invalid_request: 'The other device did not understand the request',
+  feature_disabled: 'Turned off in Nearside on the phone',
+  model_unsupported: 'Not supported on this phone',
+  permission_needed: 'Permission needed',
+  local_network_required: 'Local network required',
+  not_found: 'It is no longer there',
+  internal: 'Something went wrong. Try again',
+
+  // Pairing and backend
+  code_expired: 'Code expired — refresh it on your computer',
+  code_malformed: 'A code has 8 letters and digits',
+  unreachable: 'Could not reach your computer',
+  pairing_declined: 'Pairing was cancelled on the other device',
+  pairing_rejected: 'Pairing rejected',
+  pairing_revoked: 'These devices are no longer paired',
+  pairing_limit: 'You can pair up to 5 computers. Unpair one to add another',
+  rate_limited: 'Too many tries. Wait a minute and try again',
+  backend_unreachable: 'Could not reach the relay',
+
+  // Desktop settings
+  directory_unusable:
+    'Nearside cannot save to that folder. Enter the full path of a folder you can write to',
+
+  // Object store
+  too_large: 'Too large to send',
+  unavailable: 'Not available right now',
+  expired: 'It expired before it arrived',
+
+  // Messages
+  text_too_long: 'Too long. A text can have up to 1,600 characters',
+  text_empty: 'There is nothing to send',
+  number_invalid: 'Not a full phone number. Add the area code, or + and the country code',
+  text_expired: 'It waited 10 minutes without a connection',
+  text_partly_sent: 'Only part of it was sent',
+  text_blocked: 'The phone did not allow it',
+  sim_unavailable: 'That SIM is not in the phone',
+  no_service: 'The phone has no mobile service',
+  carrier_error: 'The mobile network reported an error',
+  mobile_data_needed: 'Picture and group messages need mobile data on the phone',
+  picture_unreadable: 'That picture could not be read',
+
+  // Transfers
+  file_too_large: 'Files can be up to 1 GB each',
+  too_many_files: 'You can send up to 20,000 files at a time',
+  no_files: 'There are no files to send',
+  mobile_data_disabled:
+    'The phone is on mobile data. Connect it to Wi-Fi, or allow mobile data in Nearside',
+  source_missing: 'The file was moved or deleted',
+  source_changed: 'The file changed while it was being sent',
+  source_unreadable: 'The file could not be read',
+  storage_full: 'Not enough free space to save it',
+  storage_unwritable: 'The file could not be saved',
+  transfer_corrupt: 'It was damaged on the way',
+  transfer_stalled: 'The other device was out of reach for 10 minutes',
+  no_app_for_file: 'No app can open this file',
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_TEXTS;
+
+/** An expected failure. `code` crosses the link; `message` stays on this device. */
+export class LinkError extends Error {
+  override name = 'LinkError';
+
+  constructor(
+    readonly code: ErrorCode,
+    message: string = code,
+    options?: ErrorOptions,
+  ) {
+    super(message, options);
+  }
+}
+
+/** Maps a code that this version does not know to `internal`. */
+export function parseErrorCode(value: unknown): ErrorCode {
+  return typeof value === 'string' && Object.hasOwn(ERROR_TEXTS, value)
+    ? (value as ErrorCode)
+    : 'internal';
+}
+
+export function getErrorCode(error: unknown): ErrorCode {
+  return error instanceof LinkError ? error.code : 'internal';
+}
+
+export function getErrorText(code: ErrorCode): string {
+  return ERROR_TEXTS[code];
+}
