@@ -1,0 +1,16 @@
+export type * from './link-types';
+export type * from './peer/types';
+export * from './ports/backend';
+export type * from './ports/channel';
+export type * from './ports/lan';
+export type * from './ports/logger';
+export type * from './ports/scheduler';
+export * from './ports/storage';
+export { createDesktopLink } from './desktop/desktop-link';
+export { createPhoneLink } from './phone/phone-link';
+export { createSocketChannel } from './routes/socket-channel';
+export * from './tasks/deferred';
+export * from './tasks/retry-loop';
+export * from './tasks/run-in-background';
+export * from './tasks/serial-queue';
+export * from './tasks/system-scheduler';
