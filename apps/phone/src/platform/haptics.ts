@@ -1,0 +1,5 @@
+export type HapticMeaning = 'toggle' | 'selection' | 'threshold' | 'confirmation' | 'rejection';
+
+export interface Haptics {
+  play(meaning: HapticMeaning): void;
+}

@@ -1,0 +1,25 @@
+import type { Backend, Discovery, LanClient, Scheduler, SecretStore } from '@nearside/link';
+import type { AppLifecycle } from './app-lifecycle';
+import type { Database } from './database';
+import type { Device } from './device';
+import type { LinkService } from './link-service';
+import type { Network } from './network';
+import type { Notifier } from './notifier';
+import type { Permissions } from './permissions';
+
+/** Everything that the runtime needs from the device. The entry point supplies it. */
+export interface PhoneServices {
+  scheduler: Scheduler;
+  database: Database;
+  secrets: SecretStore;
+  lan: LanClient;
+  discovery: Discovery;
+  /** Null in a build without Firebase configuration. */
+  backend: Backend | null;
+  network: Network;
+  permissions: Permissions;
+  device: Device;
+  lifecycle: AppLifecycle;
+  linkService: LinkService;
+  notifier: Notifier;
+}
