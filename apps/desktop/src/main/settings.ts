@@ -6,7 +6,7 @@ import type { DesktopServices } from './os/services';
 import { openDocument } from './storage/document';
 
 const settingsSchema = z.object({
-  downloadDirectory: z.string().trim().min(1).max(4096),
+  downloadDirectory: z.string().trim().max(4096),
   theme: z.enum(['system', 'light', 'dark']),
   alertsForNotifications: z.boolean(),
   alertsForTexts: z.boolean(),

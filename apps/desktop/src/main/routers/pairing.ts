@@ -1,0 +1,13 @@
+import type { DesktopPairing } from '@nearside/link';
+import { observeStore } from '../api/observe';
+import { procedure, router } from '../api/trpc';
+
+export function createPairingRouter(pairing: DesktopPairing) {
+  return router({
+    getState: procedure.query(() => pairing.store.getState()),
+    observe: procedure.subscription(({ signal }) => observeStore(pairing.store, signal)),
+    createOffer: procedure.mutation(() => pairing.createOffer()),
+    allow: procedure.mutation(() => pairing.allow()),
+    reset: procedure.mutation(() => pairing.reset()),
+  });
+}
