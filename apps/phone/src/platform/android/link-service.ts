@@ -1,0 +1,17 @@
+import { NearsideLink } from '../../../modules/nearside-link';
+import type { LinkService } from '../link-service';
+import { toUnsubscribe } from './subscription';
+
+export function createLinkService(): LinkService {
+  return {
+    start: ({ statusText }) => NearsideLink.start(statusText),
+    stop: () => NearsideLink.stop(),
+    isPaused: () => NearsideLink.isPaused(),
+    setPaused: (isPaused) => NearsideLink.setPaused(isPaused),
+    onPausedChange: (listener) =>
+      toUnsubscribe(
+        NearsideLink.addListener('onPausedChange', ({ isPaused }) => listener(isPaused)),
+      ),
+    requestAddTile: () => NearsideLink.requestAddTile(),
+  };
+}
