@@ -1,4 +1,5 @@
 export * from './avatars';
+export * from './connection-advice';
 export * from './feature-texts';
 export * from './formatters';
 export * from './mark';
