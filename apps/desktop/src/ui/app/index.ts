@@ -4,5 +4,6 @@ export type * from './feature-ui';
 export * from './FeatureGate';
 export * from './navigation';
 export * from './phones';
+export * from './settings';
 export * from './shortcuts';
 export * from './use-now';

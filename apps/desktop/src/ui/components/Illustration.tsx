@@ -12,6 +12,7 @@ import {
   IoPower,
   IoSearch,
   IoSwapVertical,
+  IoTime,
   IoWifi,
 } from 'react-icons/io5';
 import styles from './Illustration.module.css';
@@ -180,6 +181,12 @@ const SCENES = {
     <>
       {PHONE}
       <Emblem icon={IoWifi} tone="info" />
+    </>
+  ),
+  expired: (
+    <>
+      {PHONE}
+      <Emblem icon={IoTime} tone="warning" />
     </>
   ),
   error: (

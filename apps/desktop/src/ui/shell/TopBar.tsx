@@ -1,0 +1,74 @@
+import type { ComponentProps } from 'react';
+import { IoSearch, IoSettingsOutline } from 'react-icons/io5';
+import { formatPath, navigate, openDialog, type PhoneProps } from '../app';
+import { formatShortcut, KeyHint } from '../components';
+import { SlotBoundary } from './Boundary';
+import { SEARCH_SHORTCUT, SETTINGS_SHORTCUT, TABS } from './registry';
+import styles from './TopBar.module.css';
+
+function PageLink({
+  page,
+  currentPage,
+  ...props
+}: ComponentProps<'a'> & { page: string; currentPage: string }) {
+  return (
+    <a
+      href={formatPath(page)}
+      aria-current={page === currentPage ? 'page' : undefined}
+      draggable={false}
+      onClick={(event) => {
+        event.preventDefault();
+        navigate(page);
+      }}
+      {...props}
+    />
+  );
+}
+
+export function TopBar({ pairingId, currentPage }: PhoneProps & { currentPage: string }) {
+  return (
+    <header className={styles.bar}>
+      <nav aria-label="Tabs" className={styles.tabs}>
+        {TABS.map(({ id, label, icon: Icon, shortcut, Badge }) => (
+          <PageLink
+            key={id}
+            page={id}
+            currentPage={currentPage}
+            title={`${label} (${formatShortcut(shortcut)})`}
+            className={styles.tab}
+          >
+            <Icon aria-hidden />
+            {label}
+            {Badge && (
+              <SlotBoundary key={pairingId}>
+                <Badge pairingId={pairingId} />
+              </SlotBoundary>
+            )}
+          </PageLink>
+        ))}
+      </nav>
+      <button
+        type="button"
+        aria-label="Search"
+        title={`Search (${formatShortcut(SEARCH_SHORTCUT)})`}
+        className={styles.search}
+        onClick={() => openDialog('search')}
+      >
+        <IoSearch aria-hidden />
+        <span aria-hidden>
+          Search
+          <KeyHint keys={SEARCH_SHORTCUT} />
+        </span>
+      </button>
+      <PageLink
+        page="settings"
+        currentPage={currentPage}
+        aria-label="Settings"
+        title={`Settings (${formatShortcut(SETTINGS_SHORTCUT)})`}
+        className={styles.settings}
+      >
+        <IoSettingsOutline aria-hidden />
+      </PageLink>
+    </header>
+  );
+}

@@ -1,0 +1,43 @@
+import { queryClient, trpc, useSubscription, type PhoneSummary } from '../api';
+import { navigate, selectPhone, usePhonesStore, useRoute, useSettings } from '../app';
+import { showToast } from '../components';
+import { applyTheme } from '../theme/theme';
+
+function listAbsentPhones(phones: PhoneSummary[], otherPhones: PhoneSummary[]): PhoneSummary[] {
+  return phones.filter(
+    (phone) => !otherPhones.some((other) => other.pairingId === phone.pairingId),
+  );
+}
+
+function receivePhones(phones: PhoneSummary[]) {
+  const previousPhones = usePhonesStore.getState().phones ?? phones;
+  usePhonesStore.setState({ phones });
+
+  for (const { pairingId, name } of listAbsentPhones(phones, previousPhones)) {
+    showToast(`Paired with ${name}`);
+    if (useRoute.getState().page !== 'pair') continue;
+    selectPhone(pairingId);
+    navigate('', {}, { shouldReplace: true });
+  }
+
+  for (const { pairingId, name } of listAbsentPhones(previousPhones, phones)) {
+    showToast(`${name} is no longer paired`, { tone: 'info' });
+    queryClient.removeQueries({ predicate: (query) => query.queryHash.includes(pairingId) });
+  }
+}
+
+/** Keeps the stores of phones and settings current. Returns true once both have loaded. */
+export function useCompanionState(): boolean {
+  useSubscription(trpc.phones.observe.subscriptionOptions(undefined, { onData: receivePhones }));
+  useSubscription(
+    trpc.settings.observe.subscriptionOptions(undefined, {
+      onData(settings) {
+        applyTheme(settings.theme);
+        useSettings.setState(settings, true);
+      },
+    }),
+  );
+  const hasPhones = usePhonesStore((state) => state.phones !== null);
+  const hasSettings = useSettings((settings) => settings !== null);
+  return hasPhones && hasSettings;
+}
