@@ -1,0 +1,1 @@
+export { ConnectionHelpScreen as default } from '../components/home/ConnectionHelpScreen';

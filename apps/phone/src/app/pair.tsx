@@ -1,0 +1,1 @@
+export { PairingFlow as default } from '../components/pairing/PairingFlow';

@@ -1,0 +1,47 @@
+import type { Peer } from '@nearside/link';
+import { countCodePoints, deviceNameSchema, MAX_DEVICE_NAME_LENGTH } from '@nearside/protocol';
+import { useState } from 'react';
+import { useAction } from '../../hooks/use-action';
+import { useComputerName } from '../../hooks/use-computers';
+import { useRuntime } from '../../hooks/use-runtime';
+import { Sheet, TextField } from '../ui';
+
+export function RenameSheet({ peer, onClose }: { peer: Peer; onClose(): void }) {
+  const { link } = useRuntime();
+  const currentName = useComputerName(peer);
+  const [text, setText] = useState(currentName);
+  const save = useAction((name: string) => link.rename(peer.pairingId, name).then(onClose));
+  const validName = deviceNameSchema.safeParse(text).data;
+  const length = countCodePoints(text.trim());
+
+  function submit() {
+    if (validName) save.run(validName);
+  }
+
+  return (
+    <Sheet
+      title="Rename computer"
+      onClose={onClose}
+      actions={[
+        { label: 'Cancel', variant: 'secondary', onPress: onClose },
+        { label: 'Save', isDisabled: !validName, isLoading: save.isPending, onPress: submit },
+      ]}
+    >
+      <TextField
+        label="Name"
+        hint={`${length} / ${MAX_DEVICE_NAME_LENGTH}`}
+        error={
+          length > MAX_DEVICE_NAME_LENGTH
+            ? `Use ${MAX_DEVICE_NAME_LENGTH} characters or fewer`
+            : null
+        }
+        defaultValue={currentName}
+        autoFocus
+        selectTextOnFocus
+        enterKeyHint="done"
+        onChangeText={setText}
+        onSubmitEditing={submit}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,31 @@
+import type { Peer } from '@nearside/link';
+import type { FeatureId } from '@nearside/protocol';
+import type { ComponentType } from 'react';
+
+export interface QuickActionProps {
+  /** The computer that Home shows. */
+  peer: Peer;
+}
+
+export interface DisclosureProps {
+  peer: Peer;
+  /** Turns the toggle on and closes the sheet. */
+  onAccept(): void;
+  /** Closes the sheet and leaves the toggle off. */
+  onClose(): void;
+}
+
+/** Mounted above every screen. Each renders a `Sheet` or null. */
+export const ROOT_OVERLAYS: ComponentType[] = [];
+
+/** Shown on Home above the computer's card. Each renders a `Banner` or null. */
+export const HOME_BANNERS: ComponentType[] = [];
+
+/** Shown on Home below the computer's card. Each renders a `QuickAction` or null. */
+export const QUICK_ACTIONS: ComponentType<QuickActionProps>[] = [];
+
+/** Shown in the Sharing section of Settings. Each renders a `Row` or `SwitchRow`. */
+export const SETTINGS_ROWS: ComponentType[] = [];
+
+/** The `Sheet` that the user must accept before a feature's toggle turns on. */
+export const TOGGLE_DISCLOSURES: Partial<Record<FeatureId, ComponentType<DisclosureProps>>> = {};

@@ -1,0 +1,19 @@
+import { useStore } from 'zustand';
+import { useRuntime } from '../../hooks/use-runtime';
+import { Banner } from '../ui';
+
+export function PendingDeletionBanner() {
+  const isPending = useStore(
+    useRuntime().backendDeletion.store,
+    ({ requests }) => requests.length > 0,
+  );
+  if (!isPending) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="cloud-offline-outline"
+      title="Still deleting from the relay"
+      message="This phone is erased. Keep Nearside installed until it is online, and the rest finishes by itself."
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import { MOTION } from '@nearside/design';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import Animated, { FadeInRight } from 'react-native-reanimated';
+import { CONTENT_COLUMN, defineStyles, HEADER_BAR_HEIGHT, RADII, SPACING } from '../../theme';
+import { AppText } from './AppText';
+import { IconButton } from './Button';
+import { ScreenFrame } from './ScreenFrame';
+
+const STEP_NUMBERS = [1, 2, 3] as const;
+
+interface OnboardingFrameProps {
+  step: (typeof STEP_NUMBERS)[number];
+  title: string;
+  explanation: string;
+  onBack?(): void;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of the three pairing steps: Scan, Confirm and Permissions. */
+export function OnboardingFrame({
+  step,
+  title,
+  explanation,
+  onBack,
+  footer,
+  children,
+}: OnboardingFrameProps) {
+  const styles = useStyles();
+  return (
+    <ScreenFrame footer={footer}>
+      <View style={styles.bar}>
+        {onBack && <IconButton icon="arrow-back" label="Back" color="text" onPress={onBack} />}
+        <View style={[styles.segments, !onBack && styles.segmentsAtGutter]}>
+          {STEP_NUMBERS.map((number) => (
+            <View key={number} style={[styles.segment, number <= step && styles.reachedSegment]} />
+          ))}
+        </View>
+        <AppText
+          variant="mono"
+          color="textTertiary"
+          aria-label={`Step ${step} of ${STEP_NUMBERS.length}`}
+        >
+          {step} / {STEP_NUMBERS.length}
+        </AppText>
+      </View>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <View style={styles.texts}>
+          <AppText role="heading" variant="headline" maxFontSizeMultiplier={1.6}>
+            {title}
+          </AppText>
+          <AppText color="textSecondary">{explanation}</AppText>
+        </View>
+        <Animated.View entering={FadeInRight.duration(MOTION.transitionMs)} style={styles.body}>
+          {children}
+        </Animated.View>
+      </ScrollView>
+    </ScreenFrame>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  bar: {
+    ...CONTENT_COLUMN,
+    minHeight: HEADER_BAR_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.lg,
+  },
+  segments: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: 6,
+    marginLeft: SPACING.xs,
+    marginRight: SPACING.lg,
+  },
+  segmentsAtGutter: { marginLeft: SPACING.md },
+  segment: { flex: 1, height: 4, borderRadius: RADII.pill, backgroundColor: palette.raised },
+  reachedSegment: { backgroundColor: palette.accent },
+  content: {
+    ...CONTENT_COLUMN,
+    flexGrow: 1,
+    gap: SPACING.lg,
+    padding: SPACING.lg,
+    paddingTop: SPACING.sm,
+  },
+  texts: { gap: SPACING.sm },
+  body: { flexGrow: 1, gap: SPACING.md },
+}));

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING, type ColorName, type Tone } from '../../theme';
+import { AppText } from './AppText';
+import { Icon, IconTile, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+export interface RowContentProps {
+  title: string;
+  subtitle?: string;
+  subtitleColor?: ColorName;
+  icon?: IconName;
+  tone?: Tone;
+  /** Replaces the icon tile, for example with an image. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export const ROW_ICON_SIZE = 38;
+
+/** The layout that every kind of row shares. */
+export function RowContent({
+  title,
+  subtitle,
+  subtitleColor = 'textSecondary',
+  icon,
+  tone,
+  leading,
+  trailing,
+}: RowContentProps) {
+  return (
+    <View style={styles.row}>
+      {leading ?? (icon && <IconTile name={icon} tone={tone} size={ROW_ICON_SIZE} />)}
+      <View style={styles.texts}>
+        <AppText variant="strong">{title}</AppText>
+        {subtitle && (
+          <AppText variant="caption" color={subtitleColor}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+interface RowProps extends RowContentProps {
+  /** Makes the row a button that ends in a chevron, unless `trailing` is given. */
+  onPress?(): void;
+}
+
+export function Row({ onPress, ...content }: RowProps) {
+  if (!onPress) return <RowContent {...content} />;
+  return (
+    <Touchable feedback="tint" onPress={() => onPress()}>
+      <RowContent
+        trailing={<Icon name="chevron-forward" size={18} color="textTertiary" />}
+        {...content}
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 11,
+  },
+  texts: { flex: 1, gap: 1 },
+});
