@@ -24,18 +24,19 @@ export async function raceEndpoints<Result>(
 ): Promise<Result> {
   const outcome = createDeferred<Result>();
   const attemptController = new AbortController();
-  const triedEndpoints = new Set<string>();
-  let failureCount = 0;
+  const pendingEndpoints = new Set<string>();
   let failure = new LinkError('unreachable', 'no endpoint answered');
   const fail = () => outcome.reject(failure);
 
   function tryEndpoint(endpoint: Endpoint) {
     const key = formatEndpoint(endpoint);
-    if (triedEndpoints.has(key) || attemptController.signal.aborted) return;
-    triedEndpoints.add(key);
+    if (pendingEndpoints.has(key) || attemptController.signal.aborted) return;
+    pendingEndpoints.add(key);
     attempt(endpoint, attemptController.signal).then(outcome.resolve, (error: unknown) => {
       if (error instanceof LinkError && error.code !== 'unreachable') failure = error;
-      if (++failureCount === triedEndpoints.size && !discovery) fail();
+      // A desktop that is just starting announces the same endpoint again.
+      pendingEndpoints.delete(key);
+      if (pendingEndpoints.size === 0 && !discovery) fail();
     });
   }
 

@@ -11,7 +11,7 @@ export interface RetryLoop {
   stop(): void;
 }
 
-/** Repeats `task` after 2, 4, 8… up to 60 s for as long as it rejects. */
+/** Repeats `task` for as long as it rejects, 2, 4, 8… up to 60 s after the previous run began. */
 export function createRetryLoop(scheduler: Scheduler, task: () => Promise<void>): RetryLoop {
   let backoffMs = FIRST_BACKOFF_MS;
   let cancelTimer: Unsubscribe | undefined;
@@ -19,12 +19,13 @@ export function createRetryLoop(scheduler: Scheduler, task: () => Promise<void>)
   let isRerunRequested = false;
   let isStopped = false;
 
-  function finishRun(hasFailed: boolean) {
+  function finishRun(startedAt: number, hasFailed: boolean) {
     isRunning = false;
     if (isRerunRequested) {
       startRun();
     } else if (hasFailed && !isStopped) {
-      cancelTimer = scheduler.schedule(backoffMs, startRun);
+      const elapsedMs = scheduler.getMonotonicTime() - startedAt;
+      cancelTimer = scheduler.schedule(Math.max(0, backoffMs - elapsedMs), startRun);
       backoffMs = Math.min(2 * backoffMs, MAX_BACKOFF_MS);
     }
   }
@@ -33,9 +34,10 @@ export function createRetryLoop(scheduler: Scheduler, task: () => Promise<void>)
     if (isStopped) return;
     isRunning = true;
     isRerunRequested = false;
+    const startedAt = scheduler.getMonotonicTime();
     task().then(
-      () => finishRun(false),
-      () => finishRun(true),
+      () => finishRun(startedAt, false),
+      () => finishRun(startedAt, true),
     );
   }
 
