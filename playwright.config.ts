@@ -6,6 +6,7 @@ process.env.NEARSIDE_RUN_ID ??= String(process.pid);
 
 export default defineConfig({
   outputDir: `test-results/${process.env.NEARSIDE_RUN_ID}`,
+  tsconfig: 'e2e/playwright.tsconfig.json',
   testMatch: '*.spec.ts',
   forbidOnly: Boolean(process.env.CI),
   workers: 2,

@@ -1,4 +1,6 @@
 import { join } from 'node:path';
+import { systemPrograms } from '@nearside/desktop/src/main/os/programs';
+import { createShell } from '@nearside/desktop/src/main/os/shell';
 import { systemScheduler } from '@nearside/link';
 import { createFirebaseBackend } from '@nearside/link/firebase';
 import { Command } from 'commander';
@@ -52,13 +54,26 @@ const [{ config, stop: stopEmulators }, phoneBuild, desktopBuild] = await Promis
 ]);
 cleanups.push(stopEmulators);
 
+// Files and links open for real; the keychain, alerts, login item and mDNS stay stand-ins.
+const shell = createShell({
+  platform: process.platform,
+  environment: process.env,
+  dataDirectory,
+  programs: systemPrograms,
+});
 const desktop = await startDesktop(
   {
     dataDirectory,
     clock: systemScheduler,
     createBackend: (services) => createFirebaseBackend(config, services),
   },
-  { host, addresses: [host], uiDirectory: desktopBuild, onQuit: () => void shutDown() },
+  {
+    host,
+    addresses: [host],
+    uiDirectory: desktopBuild,
+    prepare: (services) => void Object.assign(services.shell, shell),
+    onQuit: () => void shutDown(),
+  },
 );
 cleanups.push(desktop.stop);
 

@@ -1,5 +1,5 @@
-import { readFirebaseConfig } from '@nearside/link/firebase/config';
 import { execa } from 'execa';
+import { findEmulatorConfig } from '../devices/emulator-backend';
 import { startEmulators } from '../emulators';
 import { ROOT_DIRECTORY } from '../process';
 
@@ -20,7 +20,7 @@ export async function runTool(
 
 /** Runs `task` with the emulators' variables set, and starts the emulators unless they already are. */
 export async function runWithEmulators<Result>(task: () => Promise<Result>): Promise<Result> {
-  if (readFirebaseConfig(process.env)?.emulators) return task();
+  if (findEmulatorConfig()) return task();
 
   // The emulators stop on `exit`, which a signal's default action skips.
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'])

@@ -48,7 +48,6 @@ export async function allowPairing(link: PhoneLink | DesktopLink): Promise<strin
   await waitForStep(store, 'confirming');
   link.pairing.allow();
   const { pairingId } = await waitForStep(store, 'paired');
-  link.pairing.reset();
   await waitUntilConnected(link, pairingId);
   return pairingId;
 }
@@ -61,5 +60,7 @@ export async function pairWithQrCode(
   await settings.update((current) => ({ ...current, isSetupComplete: true }));
   link.pairing.reset();
   link.pairing.startWithQrCode(qrCode);
-  return allowPairing(link);
+  const pairingId = await allowPairing(link);
+  link.pairing.reset();
+  return pairingId;
 }

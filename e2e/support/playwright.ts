@@ -1,12 +1,12 @@
 import { ensureBuild } from '@nearside/dev/builds';
 import { getComputerReport } from '@nearside/dev/devices/computer-report';
 import type { Desktop, DesktopOptions } from '@nearside/dev/devices/desktop';
+import { findEmulatorConfig } from '@nearside/dev/devices/emulator-backend';
 import type { NodePhone } from '@nearside/dev/devices/node-phone';
-import { allowPairing, createOffer } from '@nearside/dev/devices/pairing';
-import { startPreviewServer } from '@nearside/dev/preview-server/index';
-import { loadSampleData } from '@nearside/dev/sample-data/index';
+import { allowPairing, createOffer, waitForStep } from '@nearside/dev/devices/pairing';
+import { startPreviewServer } from '@nearside/dev/preview-server';
+import { loadSampleData } from '@nearside/dev/sample-data';
 import type { PhoneOptions } from '@nearside/dev/stand-ins/phone/context';
-import { readFirebaseConfig } from '@nearside/link/firebase/config';
 import { MINUTE_MS, SECOND_MS } from '@nearside/protocol';
 import { test as base, expect, type Page } from '@playwright/test';
 import { createPreviewPhone, type PreviewPhone } from './preview-phone';
@@ -86,14 +86,18 @@ export const test = base.extend<Options & Fixtures, { desktopBuild: string; phon
   },
 
   desktopPage: ({ page, desktop }, provide) =>
-    provideCheckedPage(page, provide, () => page.goto(desktop.uiUrl)),
+    provideCheckedPage(page, provide, async () => {
+      await page.goto(desktop.uiUrl);
+      // The pairing page creates an offer, which would otherwise replace that of a later `pair`.
+      if (desktop.link.store.getState().peers.length === 0)
+        await waitForStep(desktop.link.pairing.store, 'offering');
+    }),
 
   async openDesktop({ desktopPage, desktop }, provide) {
     await provide(async (path = '/') => {
-      const { origin, searchParams, hash } = new URL(desktop.uiUrl);
+      const { origin, searchParams } = new URL(desktop.uiUrl);
       const url = new URL(path, origin);
       searchParams.forEach((value, name) => url.searchParams.set(name, value));
-      url.hash = hash;
       await desktopPage.goto(url.href);
     });
   },
@@ -105,7 +109,7 @@ export const test = base.extend<Options & Fixtures, { desktopBuild: string; phon
     const server = await startPreviewServer({
       buildDirectory: phoneBuild,
       config: {
-        firebase: hasBackend ? readFirebaseConfig(process.env) : null,
+        firebase: hasBackend ? findEmulatorConfig() : null,
         hasSampleData,
         phoneOptions,
       },

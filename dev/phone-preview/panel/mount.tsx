@@ -4,6 +4,13 @@ import type { Simulation } from '../simulation';
 import { SECTIONS } from './sections';
 import { SystemOverlay } from './SystemOverlay';
 
+/** React keeps event listeners on its container, so each load of the frame takes a new one. */
+function createContainer(parent: HTMLElement): HTMLElement {
+  const container = parent.ownerDocument.createElement('div');
+  parent.replaceChildren(container);
+  return container;
+}
+
 /**
  * Draws the panel into panel.html, which frames the app so that its window has a phone's size.
  * Does nothing when the app is opened without that page.
@@ -13,19 +20,12 @@ export function mountPanel(simulation: Simulation): void {
   const overlayElement = window.parent.document.getElementById('system-ui');
   if (!panelElement || !overlayElement) return;
 
-  // A root keeps event listeners on its element, so each load of the frame takes new elements.
-  const [panel, overlay] = [panelElement, overlayElement].map((element) => {
-    const container = element.ownerDocument.createElement('div');
-    element.replaceChildren(container);
-    return container;
-  }) as [HTMLElement, HTMLElement];
-
-  createRoot(panel).render(
+  createRoot(createContainer(panelElement)).render(
     <>
       {SECTIONS.map((Section, index) => (
         <Section key={index} {...simulation} />
       ))}
-      {createPortal(<SystemOverlay {...simulation} />, overlay)}
+      {createPortal(<SystemOverlay {...simulation} />, createContainer(overlayElement))}
     </>,
   );
 }
