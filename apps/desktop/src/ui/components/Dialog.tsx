@@ -24,6 +24,7 @@ export function Modal({ onClose, className, ...props }: ModalProps) {
   return (
     <dialog
       ref={dialogRef}
+      // eslint-disable-next-line react/no-unknown-property -- The rule predates this HTML attribute.
       closedby="any"
       className={clsx(styles.modal, className)}
       onCancel={(event) => {

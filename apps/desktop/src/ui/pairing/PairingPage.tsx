@@ -1,7 +1,7 @@
 import { TAGLINE } from '@nearside/design';
 import { IoLockClosed } from 'react-icons/io5';
-import { trpc, useQuery } from '../api';
-import { usePhones } from '../app';
+import { api, trpc, useQuery } from '../api';
+import { showErrorToast, usePhones } from '../app';
 import { Banner, LoadingState } from '../components';
 import styles from './PairingPage.module.css';
 import { ConfirmStep, FailureStep, OfferStep } from './PairingSteps';
@@ -15,6 +15,10 @@ const INSTRUCTIONS = [
   { title: 'Scan the code', detail: 'Point the phone’s camera at this screen.' },
   { title: 'Compare the numbers', detail: 'Both devices show six digits. Allow it on each.' },
 ];
+
+const createOffer = () => api.pairing.createOffer.mutate().catch(showErrorToast);
+const allowPairing = () => api.pairing.allow.mutate().catch(showErrorToast);
+const declinePairing = () => api.pairing.reset.mutate().catch(showErrorToast);
 
 function NetworkNotice() {
   const { data: info } = useQuery(trpc.app.getInfo.queryOptions());
@@ -37,7 +41,7 @@ function NetworkNotice() {
 }
 
 export function PairingPage() {
-  const { state, createOffer, allow, decline } = usePairingState();
+  const state = usePairingState();
   const isFirstPhone = usePhones().length === 0;
   const currentIndex = state.step === 'confirming' ? INSTRUCTIONS.length - 1 : 0;
 
@@ -68,7 +72,7 @@ export function PairingPage() {
         {state.step === 'idle' && <LoadingState label="Creating a code…" />}
         {state.step === 'offering' && <OfferStep state={state} onRefresh={createOffer} />}
         {state.step === 'confirming' && (
-          <ConfirmStep state={state} onAllow={allow} onDecline={decline} />
+          <ConfirmStep state={state} onAllow={allowPairing} onDecline={declinePairing} />
         )}
         {state.step === 'paired' && <LoadingState label="Connecting…" />}
         {state.step === 'failed' && <FailureStep error={state.error} onRefresh={createOffer} />}
