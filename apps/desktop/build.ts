@@ -1,6 +1,6 @@
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { readFirebaseConfig } from '@nearside/link/firebase';
+import { readFirebaseConfig } from '@nearside/link/firebase/config';
 import { build as buildWithEsbuild } from 'esbuild';
 import { build as buildWithVite, loadEnv } from 'vite';
 

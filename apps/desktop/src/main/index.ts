@@ -1,6 +1,6 @@
 import { join, resolve } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { FirebaseConfig } from '@nearside/link/firebase';
+import type { FirebaseConfig } from '@nearside/link/firebase/config';
 import { getErrorCode, SECOND_MS } from '@nearside/protocol';
 import { Command, InvalidArgumentError } from 'commander';
 import { getDefaultDataDirectory } from './instance/instance-file';

@@ -14,14 +14,13 @@ export interface AppWindow {
   open(path?: string): Promise<void>;
 }
 
-/** The UI keeps its route in the URL's fragment. */
+/** `path` is a UI route with its query. It cannot change the origin that receives the token. */
 export function createUiUrl(
   { origin, token }: { origin: string; token: string },
   path = '',
 ): string {
-  const url = new URL(origin);
+  const url = new URL(`${origin}/${path.replace(/^\//, '')}`);
   url.searchParams.set(TOKEN_PARAMETER, token);
-  url.hash = path;
   return url.href;
 }
 

@@ -1,6 +1,7 @@
 import type { ClientInterface, MessageBus } from '@jellybrick/dbus-next';
 import { createSerialQueue } from '@nearside/link';
-import { connectToBus } from '../dbus';
+import { LinkError, SECOND_MS } from '@nearside/protocol';
+import { connectToBus, onBusError } from '../dbus';
 import { escapeMarkup } from '../markup';
 import type { AlertPresenter, NativeAlert } from '../types';
 
@@ -9,6 +10,7 @@ const OBJECT_PATH = '/org/freedesktop/Notifications';
 const CLICK_ACTION = 'default';
 const URGENCY = { normal: 1, critical: 2 };
 const DEFAULT_EXPIRY = -1;
+const CALL_TIMEOUT_MS = 10 * SECOND_MS;
 /** A service need not report that an alert closed, so the oldest ones are forgotten. */
 const MAX_TRACKED_COUNT = 200;
 
@@ -42,7 +44,7 @@ export function createLinuxAlertPresenter(busAddress = 'session'): AlertPresente
   let connection: Connection | null = null;
   let isStopped = false;
 
-  const findAlert = (id: number) =>
+  const findAlert = (id: unknown) =>
     [...visibleAlerts.values()].find((entry) => entry.id === id)?.alert;
 
   function disconnect() {
@@ -59,13 +61,13 @@ export function createLinuxAlertPresenter(busAddress = 'session'): AlertPresente
       ).getInterface<NotificationService>(SERVICE_NAME);
       const hasBodyMarkup = (await service.GetCapabilities()).includes('body-markup');
       if (isStopped) throw new Error('the alert presenter is stopped');
-      bus.on('error', disconnect);
-      service.on('ActionInvoked', (id: number, actionKey: string) => {
+      onBusError(bus, disconnect);
+      service.on('ActionInvoked', (id, actionKey) => {
         const alert = findAlert(id);
         if (actionKey === CLICK_ACTION) alert?.onClick();
         else alert?.actions[Number(actionKey)]?.run();
       });
-      service.on('NotificationClosed', (id: number) => {
+      service.on('NotificationClosed', (id) => {
         const alert = findAlert(id);
         if (alert) visibleAlerts.delete(alert.key);
       });
@@ -109,9 +111,20 @@ export function createLinuxAlertPresenter(busAddress = 'session'): AlertPresente
     if (entry) await connection?.service.CloseNotification(entry.id);
   }
 
+  /** A service that never answers must not hold back every later alert. */
+  function runWithTimeout(task: Promise<void>): Promise<void> {
+    return new Promise((resolve, reject) => {
+      const timer = setTimeout(() => {
+        disconnect();
+        reject(new LinkError('timeout', `${SERVICE_NAME} did not answer in ${CALL_TIMEOUT_MS} ms`));
+      }, CALL_TIMEOUT_MS).unref();
+      task.finally(() => clearTimeout(timer)).then(resolve, reject);
+    });
+  }
+
   return {
-    show: (alert) => enqueue(() => showAlert(alert)),
-    close: (key) => enqueue(() => closeAlert(key)),
+    show: (alert) => enqueue(() => runWithTimeout(showAlert(alert))),
+    close: (key) => enqueue(() => runWithTimeout(closeAlert(key))),
     stop() {
       isStopped = true;
       disconnect();
