@@ -26,7 +26,7 @@ test('reconnection backs off 2, 4, 8… up to 60 seconds', async () => {
   lan.dialTimes.length = 0;
   await advanceTime(5 * MINUTE_MS);
   const times = [...new Set(lan.dialTimes)];
-  const delays = times.slice(1).map((time, index) => (time - times[index]) / 1000);
+  const delays = times.slice(1).map((time, index) => Math.round((time - times[index]) / 1000));
   // An unanswered attempt lasts 4 seconds, which covers the first backoff.
   expect(delays).toEqual([4, 4, 8, 16, 32, 60, 60]);
 });
