@@ -1,7 +1,7 @@
 import { homedir, hostname, totalmem } from 'node:os';
 import { join } from 'node:path';
 import { systemScheduler as scheduler } from '@nearside/link';
-import type { FirebaseConfig } from '@nearside/link/firebase';
+import type { FirebaseConfig } from '@nearside/link/firebase/config';
 import { MAX_DEVICE_NAME_LENGTH, truncateCodePoints } from '@nearside/protocol';
 import { createFileLogger } from '../storage/file-logger';
 import { createLinuxAlertPresenter } from './alerts/linux';
