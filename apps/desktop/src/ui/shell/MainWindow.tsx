@@ -1,22 +1,18 @@
 import { lazy } from 'react';
 import { IoArrowBack, IoSettingsOutline } from 'react-icons/io5';
-import { api, trpc, useSubscription } from '../api';
-import { navigate, navigateToPath, showErrorToast, useRoute, useSelectedPhone } from '../app';
+import { api } from '../api';
+import { navigate, showErrorToast, useRoute, useSelectedPhone } from '../app';
 import { Button, IconButton } from '../components';
 import { SettingsPage } from '../settings/SettingsPage';
 import { BarePage } from './BarePage';
 import { PageBoundary } from './Boundary';
 import { FeatureSlot } from './FeatureSlot';
 import { Shell } from './Shell';
+import { useRequestedNavigation } from './use-requested-navigation';
 
 const PairingPage = lazy(async () => ({
   default: (await import('../pairing/PairingPage')).PairingPage,
 }));
-
-function showRequestedPath({ path }: { path: string | null }) {
-  if (path) navigateToPath(path);
-  window.focus();
-}
 
 function cancelPairing() {
   navigate('');
@@ -26,9 +22,7 @@ function cancelPairing() {
 export function MainWindow() {
   const page = useRoute((route) => route.page);
   const phone = useSelectedPhone();
-  useSubscription(
-    trpc.app.observeNavigation.subscriptionOptions(undefined, { onData: showRequestedPath }),
-  );
+  useRequestedNavigation();
 
   if (!phone && page === 'settings') {
     return (
