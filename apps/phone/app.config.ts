@@ -3,6 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 // Values from @nearside/design, whose TypeScript source Expo's config loader does not compile.
 const LIGHT_PAGE_COLOR = '#f4f6fb';
 const DARK_PAGE_COLOR = '#080a0f';
+const ICON_BACKGROUND_COLOR = '#171d33';
 const ACCENT_COLOR = '#2b57c9';
 
 /** Permissions that the template or a library declares for functions that Nearside never calls. */
@@ -51,7 +52,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon-foreground.png',
       monochromeImage: './assets/adaptive-icon-monochrome.png',
-      backgroundColor: DARK_PAGE_COLOR,
+      backgroundColor: ICON_BACKGROUND_COLOR,
     },
   },
   plugins: [
