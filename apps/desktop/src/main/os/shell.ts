@@ -5,7 +5,7 @@ import { LinkError } from '@nearside/protocol';
 import writeFileAtomic from 'write-file-atomic';
 import { PRIVATE_DIRECTORY_MODE, PRIVATE_FILE_MODE } from '../storage/files';
 import { findAppBrowser, findSnapDirectory } from './browser';
-import { connectToBus } from './dbus';
+import { callMethod, connectToBus } from './dbus';
 import { escapeMarkup } from './markup';
 import { runPowerShell, type Programs } from './programs';
 import type { Shell } from './types';
@@ -29,19 +29,16 @@ async function writeRedirectPage(directory: string, url: string): Promise<string
 }
 
 async function selectInLinuxFileManager(path: string, busAddress: string): Promise<void> {
-  const { Message } = await import('@jellybrick/dbus-next');
   const bus = await connectToBus(busAddress);
   try {
-    await bus.call(
-      new Message({
-        destination: 'org.freedesktop.FileManager1',
-        path: '/org/freedesktop/FileManager1',
-        interface: 'org.freedesktop.FileManager1',
-        member: 'ShowItems',
-        signature: 'ass',
-        body: [[pathToFileURL(path).href], ''],
-      }),
-    );
+    await callMethod(bus, {
+      destination: 'org.freedesktop.FileManager1',
+      path: '/org/freedesktop/FileManager1',
+      interface: 'org.freedesktop.FileManager1',
+      member: 'ShowItems',
+      signature: 'ass',
+      body: [[pathToFileURL(path).href], ''],
+    });
   } finally {
     bus.disconnect();
   }

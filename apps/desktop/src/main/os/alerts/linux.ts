@@ -1,7 +1,7 @@
 import type { ClientInterface, MessageBus } from '@jellybrick/dbus-next';
 import { createSerialQueue } from '@nearside/link';
 import { LinkError, SECOND_MS } from '@nearside/protocol';
-import { connectToBus, onBusError } from '../dbus';
+import { callMethod, connectToBus, onBusError } from '../dbus';
 import { escapeMarkup } from '../markup';
 import type { AlertPresenter, NativeAlert } from '../types';
 
@@ -16,7 +16,6 @@ const MAX_TRACKED_COUNT = 200;
 
 /** https://specifications.freedesktop.org/notification-spec/latest/protocol.html */
 interface NotificationService extends ClientInterface {
-  GetCapabilities(): Promise<string[]>;
   Notify(
     appName: string,
     replacesId: number,
@@ -56,10 +55,17 @@ export function createLinuxAlertPresenter(busAddress = 'session'): AlertPresente
   async function connect(): Promise<Connection> {
     const bus = await connectToBus(busAddress);
     try {
+      // Runs first, because `getProxyObject` leaks a rejection when no service is installed.
+      const [capabilities] = await callMethod(bus, {
+        destination: SERVICE_NAME,
+        path: OBJECT_PATH,
+        interface: SERVICE_NAME,
+        member: 'GetCapabilities',
+      });
+      const hasBodyMarkup = (capabilities as string[]).includes('body-markup');
       const service = (
         await bus.getProxyObject(SERVICE_NAME, OBJECT_PATH)
       ).getInterface<NotificationService>(SERVICE_NAME);
-      const hasBodyMarkup = (await service.GetCapabilities()).includes('body-markup');
       if (isStopped) throw new Error('the alert presenter is stopped');
       onBusError(bus, disconnect);
       service.on('ActionInvoked', (id, actionKey) => {
