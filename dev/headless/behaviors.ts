@@ -1,4 +1,5 @@
 import type { HeadlessBehavior } from './behavior';
+import { messagesBehavior } from './messages';
 
 /** What the headless phone does for each feature. */
-export const HEADLESS_BEHAVIORS: HeadlessBehavior[] = [];
+export const HEADLESS_BEHAVIORS: HeadlessBehavior[] = [messagesBehavior];

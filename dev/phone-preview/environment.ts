@@ -5,6 +5,7 @@ import type { PhoneEnvironment } from '../stand-ins/phone/environment';
 import { createSecretsStandIn } from '../stand-ins/phone/secrets';
 import { openBrowserDatabase } from './database';
 import { browserLanClient } from './server-client';
+import { webImageCodec } from '../stand-ins/images/web-image-codec';
 
 export type BrowserEnvironment = Awaited<ReturnType<typeof createBrowserEnvironment>>;
 
@@ -17,5 +18,6 @@ export async function createBrowserEnvironment({ firebase }: PreviewConfig) {
     secrets: createSecretsStandIn(localStorage),
     database: await openBrowserDatabase(),
     lan: browserLanClient,
+    imageCodec: webImageCodec,
   } satisfies PhoneEnvironment;
 }

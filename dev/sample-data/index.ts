@@ -1,7 +1,12 @@
 import type { SimulatedPhone } from '../stand-ins/phone';
+import { loadSampleContacts } from './contacts';
+import { loadSampleMessages } from './messages';
 
 /** Each loader fills one stand-in with fictional content. It runs in Node and in the browser. */
-const SAMPLE_DATA_LOADERS: ((phone: SimulatedPhone) => void | Promise<void>)[] = [];
+const SAMPLE_DATA_LOADERS: ((phone: SimulatedPhone) => void | Promise<void>)[] = [
+  loadSampleContacts,
+  loadSampleMessages,
+];
 
 /** Runs before the runtime starts. */
 export async function loadSampleData(phone: SimulatedPhone): Promise<void> {

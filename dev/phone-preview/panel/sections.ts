@@ -5,10 +5,12 @@ import { DeviceSection } from './DeviceSection';
 import { NetworkSection } from './NetworkSection';
 import { PermissionsSection } from './PermissionsSection';
 import { ShadeSection } from './ShadeSection';
+import { MessagesSection } from './MessagesSection';
 
 /** The panel's sections, in the order shown. */
 export const SECTIONS: ComponentType<SectionProps>[] = [
   CameraSection,
+  MessagesSection,
   NetworkSection,
   DeviceSection,
   ShadeSection,

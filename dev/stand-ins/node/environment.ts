@@ -6,6 +6,7 @@ import { createSecretsStandIn } from '../phone/secrets';
 import { openNodeDatabase } from './database';
 import { createFileStateStorage } from './file-state-storage';
 import { nodeLanClient } from './lan-client';
+import { nodeImageCodec } from '../images/node-image-codec';
 
 export interface NodeEnvironmentOptions {
   /** Holds everything that the phone stores. */
@@ -23,5 +24,6 @@ export function createNodeEnvironment({ directory, clock, createBackend }: NodeE
     secrets: createSecretsStandIn(stateStorage),
     database: openNodeDatabase(join(directory, 'nearside.db')),
     lan: nodeLanClient,
+    imageCodec: nodeImageCodec,
   } satisfies PhoneEnvironment;
 }

@@ -1,6 +1,7 @@
 import type { LanClient, Scheduler, SecretStore } from '@nearside/link';
 import type { Database } from '@nearside/phone/src/platform/database';
 import type { BackendFactory } from '../backend-factory';
+import type { ImageCodec } from '../images/raster';
 
 export type StateStorage = Pick<Storage, 'getItem' | 'setItem' | 'removeItem'>;
 
@@ -9,6 +10,7 @@ export interface PhoneEnvironment {
   clock: Scheduler;
   database: Database;
   secrets: SecretStore;
+  imageCodec: ImageCodec;
   /** Real sockets. The network stand-in decides whether traffic reaches them. */
   lan: LanClient;
   /** Null without the emulators. */

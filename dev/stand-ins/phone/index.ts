@@ -9,6 +9,8 @@ import { createHapticsStandIn } from './haptics';
 import { createLanStandIn } from './lan';
 import { createLinkServiceStandIn } from './link-service';
 import { createNotifierStandIn } from './notifier';
+import { createContactsStandIn } from './contacts';
+import { createSmsStandIns } from './sms';
 
 export type SimulatedPhone = ReturnType<typeof createSimulatedPhone>;
 
@@ -29,5 +31,7 @@ export function createSimulatedPhone(environment: PhoneEnvironment, options: Pho
     notifier: createNotifierStandIn(lifecycle, permissions),
     camera: createCameraStandIn(permissions),
     haptics: createHapticsStandIn(),
+    contacts: createContactsStandIn(context),
+    ...createSmsStandIns(context),
   } satisfies PhoneServices & Record<string, unknown>;
 }

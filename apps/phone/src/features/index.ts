@@ -1,7 +1,11 @@
 import type { FeatureContext } from '../runtime/context';
+import { createContactsFeature } from './contacts';
+import { createMessagesFeature } from './messages';
 
 /** Creates every feature. Screens reach the results as `runtime.features`. */
 export async function createFeatures(context: FeatureContext) {
+  const contacts = createContactsFeature(context);
+  await createMessagesFeature(context, contacts);
   return {};
 }
 

@@ -6,6 +6,8 @@ import type { LinkService } from './link-service';
 import type { Network } from './network';
 import type { Notifier } from './notifier';
 import type { Permissions } from './permissions';
+import type { Contacts } from './contacts';
+import type { SmsRadio, SmsStore } from './sms';
 
 /** Everything that the runtime needs from the device. The entry point supplies it. */
 export interface PhoneServices {
@@ -22,4 +24,7 @@ export interface PhoneServices {
   lifecycle: AppLifecycle;
   linkService: LinkService;
   notifier: Notifier;
+  contacts: Contacts;
+  smsStore: SmsStore;
+  smsRadio: SmsRadio;
 }

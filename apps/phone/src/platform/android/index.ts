@@ -13,6 +13,9 @@ import { createNotifier } from './notifier';
 import { createPermissions } from './permissions';
 import { createScheduler } from './scheduler';
 import { createSecretStore } from './secret-store';
+import { createContacts } from './contacts';
+import { createSmsRadio } from './sms-radio';
+import { createSmsStore } from './sms-store';
 
 /** Also runs in a headless start, so no factory may need an activity or a permission. */
 export function createAndroidServices(): AppServices {
@@ -29,6 +32,9 @@ export function createAndroidServices(): AppServices {
     lifecycle: createAppLifecycle(),
     linkService: createLinkService(),
     notifier: createNotifier(),
+    contacts: createContacts(),
+    smsStore: createSmsStore(),
+    smsRadio: createSmsRadio(),
     camera: createCamera(),
     haptics: createHaptics(),
   };
