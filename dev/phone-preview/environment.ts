@@ -6,6 +6,8 @@ import { createSecretsStandIn } from '../stand-ins/phone/secrets';
 import { openBrowserDatabase } from './database';
 import { browserLanClient } from './server-client';
 import { webImageCodec } from '../stand-ins/images/web-image-codec';
+import { createMemoryDisk } from '../stand-ins/files/memory-disk';
+import { webCipher } from '../stand-ins/files/web-cipher';
 
 export type BrowserEnvironment = Awaited<ReturnType<typeof createBrowserEnvironment>>;
 
@@ -17,6 +19,8 @@ export async function createBrowserEnvironment({ firebase }: PreviewConfig) {
     stateStorage: localStorage,
     secrets: createSecretsStandIn(localStorage),
     database: await openBrowserDatabase(),
+    cipher: webCipher,
+    disk: createMemoryDisk(),
     lan: browserLanClient,
     imageCodec: webImageCodec,
   } satisfies PhoneEnvironment;

@@ -7,6 +7,8 @@ import { openNodeDatabase } from './database';
 import { createFileStateStorage } from './file-state-storage';
 import { nodeLanClient } from './lan-client';
 import { nodeImageCodec } from '../images/node-image-codec';
+import { nodeCipher } from '@nearside/desktop/src/main/transfers/node-cipher';
+import { createNodeDisk } from '../files/node-disk';
 
 export interface NodeEnvironmentOptions {
   /** Holds everything that the phone stores. */
@@ -24,6 +26,8 @@ export function createNodeEnvironment({ directory, clock, createBackend }: NodeE
     secrets: createSecretsStandIn(stateStorage),
     database: openNodeDatabase(join(directory, 'nearside.db')),
     lan: nodeLanClient,
+    cipher: nodeCipher,
+    disk: createNodeDisk(directory),
     imageCodec: nodeImageCodec,
   } satisfies PhoneEnvironment;
 }

@@ -2,6 +2,8 @@ import type { LanClient, Scheduler, SecretStore } from '@nearside/link';
 import type { Database } from '@nearside/phone/src/platform/database';
 import type { BackendFactory } from '../backend-factory';
 import type { ImageCodec } from '../images/raster';
+import type { Cipher } from '@nearside/link/transfer';
+import type { PhoneDisk } from '../files/disk';
 
 export type StateStorage = Pick<Storage, 'getItem' | 'setItem' | 'removeItem'>;
 
@@ -10,6 +12,8 @@ export interface PhoneEnvironment {
   clock: Scheduler;
   database: Database;
   secrets: SecretStore;
+  cipher: Cipher;
+  disk: PhoneDisk;
   imageCodec: ImageCodec;
   /** Real sockets. The network stand-in decides whether traffic reaches them. */
   lan: LanClient;

@@ -11,6 +11,8 @@ import { createLinkServiceStandIn } from './link-service';
 import { createNotifierStandIn } from './notifier';
 import { createContactsStandIn } from './contacts';
 import { createSmsStandIns } from './sms';
+import { createFilesStandIn } from '../files/files';
+import { createShareIntakeStandIn } from '../files/share-intake';
 
 export type SimulatedPhone = ReturnType<typeof createSimulatedPhone>;
 
@@ -31,6 +33,9 @@ export function createSimulatedPhone(environment: PhoneEnvironment, options: Pho
     notifier: createNotifierStandIn(lifecycle, permissions),
     camera: createCameraStandIn(permissions),
     haptics: createHapticsStandIn(),
+    cipher: environment.cipher,
+    files: createFilesStandIn(environment.disk),
+    shareIntake: createShareIntakeStandIn(),
     contacts: createContactsStandIn(context),
     ...createSmsStandIns(context),
   } satisfies PhoneServices & Record<string, unknown>;

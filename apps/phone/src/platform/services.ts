@@ -8,6 +8,9 @@ import type { Notifier } from './notifier';
 import type { Permissions } from './permissions';
 import type { Contacts } from './contacts';
 import type { SmsRadio, SmsStore } from './sms';
+import type { Cipher } from '@nearside/link/transfer';
+import type { Files } from './files';
+import type { ShareIntake } from './share-intake';
 
 /** Everything that the runtime needs from the device. The entry point supplies it. */
 export interface PhoneServices {
@@ -24,6 +27,9 @@ export interface PhoneServices {
   lifecycle: AppLifecycle;
   linkService: LinkService;
   notifier: Notifier;
+  cipher: Cipher;
+  files: Files;
+  shareIntake: ShareIntake;
   contacts: Contacts;
   smsStore: SmsStore;
   smsRadio: SmsRadio;

@@ -1,4 +1,5 @@
 import type { Logger, Peer, PhoneLink } from '@nearside/link';
+import type { Transfers } from '@nearside/link/transfer';
 import type { z } from 'zod';
 import type { StoredValue } from '../db/stored-value';
 import type { PhoneServices } from '../platform/services';
@@ -9,6 +10,7 @@ import type { Settings } from './settings';
 /** One paired computer, as features see it. */
 export interface Computer {
   peer: Peer;
+  transfers: Transfers;
 }
 
 /** What the runtime gives each feature. Features are created before the link starts. */

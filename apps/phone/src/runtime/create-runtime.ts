@@ -8,6 +8,7 @@ import { createStore } from 'zustand/vanilla';
 import { createPairingRepository } from '../db/pairing-repository';
 import { loadStoredValue } from '../db/stored-value';
 import { createFeatures } from '../features';
+import { createTransferFactory } from '../features/files/transfer-factory';
 import type { PhoneServices } from '../platform/services';
 import { loadActivity } from './activity';
 import {
@@ -83,6 +84,7 @@ export async function startPhoneRuntime(services: PhoneServices) {
     onWipe: storage.onWipe,
     onStop: (listener) => stopListeners.push(listener),
   };
+  const createPeerTransfers = await createTransferFactory(context);
   const features = await createFeatures(context);
 
   link.onPeer((peer) => {
@@ -92,7 +94,7 @@ export async function startPhoneRuntime(services: PhoneServices) {
       await toggles.removePairing(peer.pairingId);
       await activity.removePairing(peer.pairingId);
     });
-    const computer: Computer = { peer };
+    const computer: Computer = { peer, transfers: createPeerTransfers(peer) };
     computerListeners.forEach((listener) => listener(computer));
   });
 
