@@ -1,0 +1,107 @@
+import { constants } from 'node:fs';
+import { mkdir, open, rename, rm, stat, statfs, utimes, type FileHandle } from 'node:fs/promises';
+import { join } from 'node:path';
+import { getNumberedName, type PublishTarget, type StagingArea } from '@nearside/link/transfer';
+import { LinkError } from '@nearside/protocol';
+import { hasErrorCode } from '../storage/files';
+import { throwWriteError } from './file-errors';
+
+async function withFile(
+  path: string,
+  flags: string | number,
+  action: (file: FileHandle) => Promise<void>,
+) {
+  const file = await open(path, flags);
+  try {
+    await action(file);
+  } finally {
+    await file.close();
+  }
+}
+
+/** Calls `create` with `name`, then with numbered names, until one does not exist. */
+async function createWithFreeName(
+  name: string,
+  create: (name: string) => Promise<unknown>,
+): Promise<string> {
+  for (let collisionCount = 0; ; collisionCount++) {
+    const candidate = getNumberedName(name, collisionCount);
+    try {
+      await create(candidate);
+      return candidate;
+    } catch (error) {
+      if (!hasErrorCode(error, 'EEXIST', 'EISDIR')) throw error;
+    }
+  }
+}
+
+/** An existing directory is reused. A file with a directory's name makes it take a numbered one. */
+async function createDirectories(root: string, names: string[]): Promise<string> {
+  await mkdir(root, { recursive: true });
+  let path = root;
+  for (const name of names) {
+    const parent = path;
+    path = join(
+      parent,
+      await createWithFreeName(name, (free) => mkdir(join(parent, free), { recursive: true })),
+    );
+  }
+  return path;
+}
+
+/**
+ * Stages files in `directory` and publishes them under `getRoot(target)`. Both must be on one
+ * file system, so that publishing is a rename.
+ */
+export function createStagingArea(
+  directory: string,
+  getRoot: (target: PublishTarget) => string,
+): StagingArea {
+  const getPath = (fileIndex: number) => join(directory, `${fileIndex}.part`);
+
+  async function prepare(byteCount: number) {
+    await mkdir(directory, { recursive: true });
+    const { bavail, bsize, blocks } = await statfs(directory);
+    // Some network file systems report no size at all.
+    if (blocks > 0 && bavail * bsize < byteCount) {
+      throw new LinkError('storage_full', `${byteCount} bytes exceed the free ${bavail * bsize}`);
+    }
+  }
+
+  async function publish(fileIndex: number, target: PublishTarget) {
+    const { modifiedAt, mime } = target;
+    if (modifiedAt !== null) await utimes(getPath(fileIndex), new Date(), new Date(modifiedAt));
+    const parent = await createDirectories(getRoot(target), target.directories);
+    // A rename overwrites, so the name is first claimed with an exclusive create.
+    const name = await createWithFreeName(target.name, (free) =>
+      withFile(join(parent, free), 'wx', async () => {}),
+    );
+    const uri = join(parent, name);
+    await rename(getPath(fileIndex), uri).catch(async (error: unknown) => {
+      await rm(uri);
+      throw error;
+    });
+    return { uri, name, mime };
+  }
+
+  return {
+    prepare: (byteCount) => prepare(byteCount).catch(throwWriteError),
+    publish: (fileIndex, target) => publish(fileIndex, target).catch(throwWriteError),
+    write: (fileIndex, offset, bytes) =>
+      withFile(getPath(fileIndex), constants.O_WRONLY | constants.O_CREAT, async (file) => {
+        for (let count = 0; count < bytes.length;) {
+          count += (await file.write(bytes, count, bytes.length - count, offset + count))
+            .bytesWritten;
+        }
+      }).catch(throwWriteError),
+    sync: (fileIndex) =>
+      withFile(getPath(fileIndex), 'r+', (file) => file.datasync()).catch(throwWriteError),
+    getSize: (fileIndex) =>
+      stat(getPath(fileIndex)).then(
+        ({ size }) => size,
+        (error: unknown) =>
+          hasErrorCode(error, 'ENOENT', 'ENOTDIR') ? null : throwWriteError(error),
+      ),
+    remove: () => rm(directory, { recursive: true, force: true }).catch(throwWriteError),
+  };
+}

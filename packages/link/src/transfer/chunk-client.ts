@@ -1,0 +1,75 @@
+import { formatEndpoint, LinkError, SECOND_MS, type Endpoint } from '@nearside/protocol';
+import { CHUNK_PATH_PREFIX } from '@nearside/protocol/features/transfer';
+import type { LanClient } from '../ports/lan';
+import type { Scheduler } from '../ports/scheduler';
+import { STREAM_CLOSED_STATUS } from './chunk-server';
+import { assertNotAborted, runWithTimeout, waitForDelay } from './chunks';
+import type { ChunkReader, ChunkWriter, Stream } from './stream';
+
+const REQUEST_TIMEOUT_MS = 60 * SECOND_MS;
+const FIRST_RETRY_DELAY_MS = 100;
+const MAX_RETRY_DELAY_MS = 5 * SECOND_MS;
+const HEADERS = { 'Content-Type': 'application/octet-stream' };
+
+export interface ChunkClientOptions {
+  client: Pick<LanClient, 'post'>;
+  scheduler: Scheduler;
+  endpoint: Endpoint | null;
+  stream: Stream;
+  signal: AbortSignal;
+}
+
+/**
+ * The phone's end of one LAN stream. A failed request is repeated until `signal` aborts. Both
+ * functions reject with `offline` when the desktop has closed the stream.
+ */
+export function createChunkClient({
+  client,
+  scheduler,
+  endpoint,
+  stream,
+  signal,
+}: ChunkClientOptions): {
+  download: ChunkReader;
+  upload: ChunkWriter;
+} {
+  if (!endpoint) throw new LinkError('offline', 'the LAN data path has no endpoint');
+  const streamUrl = `http://${formatEndpoint(endpoint)}${CHUNK_PATH_PREFIX}${stream.id}`;
+
+  async function postChunk(offset: number, body: Uint8Array): Promise<Uint8Array> {
+    for (
+      let delayMs = FIRST_RETRY_DELAY_MS;
+      ;
+      delayMs = Math.min(delayMs * 2, MAX_RETRY_DELAY_MS)
+    ) {
+      assertNotAborted(signal);
+      const response = await runWithTimeout(
+        scheduler,
+        REQUEST_TIMEOUT_MS,
+        signal,
+        (requestSignal) =>
+          client.post({
+            url: `${streamUrl}/${offset}`,
+            headers: HEADERS,
+            body,
+            signal: requestSignal,
+          }),
+      ).catch(() => null);
+      if (response?.status === 200) return response.body;
+      if (response?.status === STREAM_CLOSED_STATUS) {
+        throw new LinkError('offline', 'the desktop closed the stream');
+      }
+      await waitForDelay(scheduler, delayMs, signal);
+    }
+  }
+
+  return {
+    async download(offset) {
+      const proof = await stream.seal('read', offset, new Uint8Array(0));
+      return stream.open('chunk', offset, await postChunk(offset, proof));
+    },
+    async upload(offset, bytes) {
+      await postChunk(offset, await stream.seal('chunk', offset, bytes));
+    },
+  };
+}

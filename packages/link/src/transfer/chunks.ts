@@ -1,0 +1,88 @@
+import { LinkError } from '@nearside/protocol';
+import { CHUNK_BYTES } from '@nearside/protocol/features/transfer';
+import type { Scheduler } from '../ports/scheduler';
+
+/** Enough to keep a fast network busy, and few enough that events do not queue behind chunks. */
+export const MAX_CHUNKS_IN_FLIGHT = 4;
+
+export function assertNotAborted(signal: AbortSignal): void {
+  if (signal.aborted) throw new LinkError('cancelled', 'the transfer was aborted');
+}
+
+/** Resolves after `delayMs`, or as soon as `signal` aborts. */
+export function waitForDelay(
+  scheduler: Scheduler,
+  delayMs: number,
+  signal: AbortSignal,
+): Promise<void> {
+  return new Promise((resolve) => {
+    if (signal.aborted) return resolve();
+    const cancelTimer = scheduler.schedule(delayMs, finish);
+    signal.addEventListener('abort', finish);
+    function finish() {
+      cancelTimer();
+      signal.removeEventListener('abort', finish);
+      resolve();
+    }
+  });
+}
+
+/** Runs `task` with a signal that aborts after `timeoutMs`, or when `parent` aborts. */
+export async function runWithTimeout<Result>(
+  scheduler: Scheduler,
+  timeoutMs: number,
+  parent: AbortSignal | undefined,
+  task: (signal: AbortSignal) => Promise<Result>,
+): Promise<Result> {
+  if (parent) assertNotAborted(parent);
+  const controller = new AbortController();
+  const abort = () => controller.abort();
+  const cancelTimer = scheduler.schedule(timeoutMs, abort);
+  parent?.addEventListener('abort', abort);
+  try {
+    return await task(controller.signal);
+  } catch (cause) {
+    if (!controller.signal.aborted || parent?.aborted) throw cause;
+    throw new LinkError('timeout', `no result within ${timeoutMs} ms`, { cause });
+  } finally {
+    cancelTimer();
+    parent?.removeEventListener('abort', abort);
+  }
+}
+
+/**
+ * Calls `moveChunk` with each chunk offset from `start` up to `end`, several at a time. It starts
+ * no further call after a rejection.
+ */
+export async function forEachChunk(
+  start: number,
+  end: number,
+  signal: AbortSignal,
+  moveChunk: (offset: number) => Promise<void>,
+): Promise<void> {
+  let nextOffset = start;
+  async function runWorker() {
+    while (nextOffset < end) {
+      assertNotAborted(signal);
+      const offset = nextOffset;
+      nextOffset += CHUNK_BYTES;
+      await moveChunk(offset);
+    }
+  }
+  try {
+    await Promise.all(Array.from({ length: MAX_CHUNKS_IN_FLIGHT }, runWorker));
+  } finally {
+    nextOffset = end;
+  }
+}
+
+export function concatenateBytes(parts: Uint8Array[]): Uint8Array {
+  if (parts.length === 1 && parts[0]) return parts[0];
+  const bytes = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    bytes.set(part, offset);
+    offset += part.length;
+  }
+  return bytes;
+}

@@ -1,0 +1,125 @@
+import { getErrorCode, LinkError, MINUTE_MS, parseErrorCode } from '@nearside/protocol';
+import {
+  chunkRequest,
+  MAX_INLINE_FILE_COUNT,
+  type FileEntry,
+  type TransferKind,
+} from '@nearside/protocol/features/transfer';
+import { runInBackground } from '../tasks/run-in-background';
+import type { ObjectStore } from '../ports/backend';
+import { createChunkClient } from './chunk-client';
+import { assertNotAborted, forEachChunk } from './chunks';
+import { createFileSource } from './file-source';
+import { getRouteRefusal, type JobContext } from './job-context';
+import type { JobRecord } from './job-record';
+import { createTicket, getObjectKey, openStream, type ChunkWriter, type Stream } from './stream';
+
+const REQUEST_TIMEOUT_MS = 2 * MINUTE_MS;
+
+/** Leaves out each source's `uri`, which stays on this device. */
+export function listFileEntries({ sources }: JobRecord): FileEntry[] {
+  return sources.map(({ path, mime, size, modifiedAt }) => ({ path, mime, size, modifiedAt }));
+}
+
+function createRelayUpload(
+  context: JobContext,
+  objectStore: ObjectStore,
+  stream: Stream,
+  signal: AbortSignal,
+): ChunkWriter {
+  return async (offset, bytes) => {
+    // The phone can move from Wi-Fi to mobile data within one relay session.
+    const refusal = context.getRelayRefusal();
+    if (refusal) throw new LinkError(refusal);
+    const key = getObjectKey(stream.id, offset);
+    await objectStore.put(key, await stream.seal('chunk', offset, bytes));
+    try {
+      await context.peer.request(
+        chunkRequest,
+        { streamId: stream.id, offset },
+        { signal, timeoutMs: REQUEST_TIMEOUT_MS },
+      );
+    } finally {
+      runInBackground(context.logger, 'transfer.deleteObject', objectStore.delete(key));
+    }
+  };
+}
+
+/**
+ * Offers the job under a new key and sends what the receiver lacks. Resolving does not end the
+ * job: the receiver reports the outcome. The desktop serves its LAN stream until `signal` aborts.
+ */
+export async function runSendAttempt(
+  context: JobContext,
+  kind: TransferKind,
+  record: JobRecord,
+  signal: AbortSignal,
+): Promise<void> {
+  const { peer, table, lan, scheduler } = context;
+  const path = peer.getDataPath();
+  if (!path) throw new LinkError('offline');
+  const refusal = getRouteRefusal(context, record.sources);
+  if (refusal) throw new LinkError(refusal);
+
+  const ticket = createTicket();
+  const stream = await openStream(context.cipher, ticket);
+  assertNotAborted(signal);
+  const readChunk = createFileSource(record.sources, context.storage);
+
+  // The phone starts to download before its answer arrives here.
+  if (path.route === 'lan' && lan.role === 'desktop') {
+    const stopServing = lan.server.serveDownloads(stream, async (offset) => {
+      try {
+        const bytes = await readChunk(offset);
+        context.reportProgress(record, offset + bytes.length);
+        return bytes;
+      } catch (error) {
+        if (!signal.aborted) context.endJob(record, 'failed', getErrorCode(error));
+        throw error;
+      }
+    });
+    signal.addEventListener('abort', stopServing);
+  }
+
+  const { id, revision, isDrag } = record;
+  const files = record.sources.length <= MAX_INLINE_FILE_COUNT ? listFileEntries(record) : null;
+  const offer = { id, revision, files, isDrag, ticket };
+  const answer = await peer.request(kind.offerRequest, offer, {
+    signal,
+    timeoutMs: REQUEST_TIMEOUT_MS,
+  });
+  assertNotAborted(signal);
+  if (answer.state === 'ended') {
+    return context.endJob(
+      record,
+      answer.status,
+      answer.error === null ? null : parseErrorCode(answer.error),
+    );
+  }
+  if (answer.state === 'pending') return table.update(record, { status: 'offered', error: null });
+
+  table.update(record, {
+    status: 'transferring',
+    error: null,
+    route: path.route,
+    objectKey: path.route === 'relay' ? stream.id : null,
+    transferredBytes: answer.offset,
+  });
+
+  let upload: ChunkWriter;
+  if (path.route === 'relay') upload = createRelayUpload(context, path.objectStore, stream, signal);
+  else if (lan.role === 'phone')
+    upload = createChunkClient({ ...lan, ...path, scheduler, stream, signal }).upload;
+  else return;
+
+  let sentBytes = answer.offset;
+  await forEachChunk(answer.offset, record.bytes, signal, (offset) =>
+    context.chunkLimits[path.route](async () => {
+      assertNotAborted(signal);
+      const bytes = await readChunk(offset);
+      await upload(offset, bytes);
+      sentBytes += bytes.length;
+      if (!signal.aborted) context.reportProgress(record, sentBytes);
+    }),
+  );
+}
