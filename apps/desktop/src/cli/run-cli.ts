@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import { getErrorText } from '@nearside/protocol';
 import { Command, CommanderError } from 'commander';
-import packageJson from '../../package.json';
+import packageJson from '../../package.json' with { type: 'json' };
 import { CompanionUnavailableError, withCompanion } from '../main/instance/connect';
 import { getDefaultDataDirectory } from '../main/instance/instance-file';
 import { getApiErrorCode } from '../shared/api-error';

@@ -34,6 +34,15 @@ const SECURITY_HEADERS = new Map([
   ['X-Content-Type-Options', 'nosniff'],
 ]);
 
+const UI_OPTIONS = {
+  // Reads the directory for each request, so that it may be rebuilt while the companion runs.
+  dev: true,
+  etag: true,
+  // A path without a dot is a route of the UI, and gets index.html.
+  single: true,
+  ignores: [/\./],
+};
+
 export interface ApiListener extends Listener {
   origin: string;
   /** Authorizes API requests until the companion stops. */
@@ -64,11 +73,7 @@ function isSameOrigin({ headers, socket }: IncomingMessage): boolean {
 export function createApiServer(uiDirectory: string | null, logger: Logger): ApiServer {
   const token = randomBytes(TOKEN_BYTES).toString('base64url');
   const routes = createRouteTable({ prefix: API_PREFIX, logger });
-  // `dev` reads the directory for each request, so that it may be rebuilt while this runs.
-  const serveUi =
-    uiDirectory === null
-      ? routes.dispatchRequest
-      : sirv(uiDirectory, { dev: true, etag: true, single: true });
+  const serveUi = uiDirectory === null ? routes.dispatchRequest : sirv(uiDirectory, UI_OPTIONS);
 
   function hasToken(request: IncomingMessage): boolean {
     const actual = Buffer.from(parseRequestUrl(request)?.searchParams.get(TOKEN_PARAMETER) ?? '');

@@ -1,6 +1,6 @@
 import type { DesktopLinkServices } from '@nearside/link';
 import { z } from 'zod';
-import packageJson from '../../../package.json';
+import packageJson from '../../../package.json' with { type: 'json' };
 import { procedure, router } from '../api/trpc';
 import type { DesktopServices } from '../os/services';
 import type { AppWindow } from '../window';
