@@ -8,9 +8,9 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
-import firebaseProject from '../firebase.json';
+import firebaseProject from '../firebase.json' with { type: 'json' };
 import { bundleFunctions } from '../functions/scripts/bundle';
-import supportedModels from '../functions/supported-models.json';
+import supportedModels from '../functions/supported-models.json' with { type: 'json' };
 
 const REPOSITORY_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const HOST = '127.0.0.1';

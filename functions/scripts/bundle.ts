@@ -2,7 +2,7 @@ import { build } from 'esbuild';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import manifest from '../package.json';
+import manifest from '../package.json' with { type: 'json' };
 
 /** Writes a deployable source directory: Cloud Build cannot install workspace packages. */
 export async function bundleFunctions(outputDirectory: string): Promise<void> {

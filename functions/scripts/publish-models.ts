@@ -2,7 +2,7 @@
 import { supportedModelsSchema } from '@nearside/protocol/features/backend';
 import { initializeApp } from 'firebase-admin/app';
 import { getSupportedModelsRef } from '../src/supported-models';
-import content from '../supported-models.json';
+import content from '../supported-models.json' with { type: 'json' };
 
 const projectId = process.argv[2];
 if (!projectId) throw new Error('usage: publish-models PROJECT_ID');

@@ -11,7 +11,7 @@ import { describe, expect, test } from 'vitest';
 import { listFeedback, readRoom } from '../../e2e/support/firebase-admin';
 import { createSignedPairing } from '../../e2e/support/pairing-keys';
 import { RATE_LIMITS } from '../src/rate-limit';
-import supportedModels from '../supported-models.json';
+import supportedModels from '../supported-models.json' with { type: 'json' };
 import { callFunction, createClaimParams } from './call-function';
 
 function createFeedback(fields = {}) {

@@ -27,16 +27,14 @@ export function awaitOperation<Result>(
     const cancelTimeout = scheduler.schedule(timeoutMs, () =>
       reject(new LinkError(failureCode, `Firebase did not answer within ${timeoutMs} ms`)),
     );
-    operation
-      .finally(cancelTimeout)
-      .then(resolve, (cause: unknown) =>
-        reject(
-          cause instanceof LinkError
-            ? cause
-            : new LinkError(failureCode, `Firebase failed with ${getFailureCode(cause)}`, {
-                cause,
-              }),
-        ),
-      );
+    operation.finally(cancelTimeout).then(resolve, (cause: unknown) =>
+      reject(
+        cause instanceof LinkError
+          ? cause
+          : new LinkError(failureCode, `Firebase failed with ${getFailureCode(cause)}`, {
+              cause,
+            }),
+      ),
+    );
   });
 }
