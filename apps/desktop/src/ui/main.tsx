@@ -6,7 +6,9 @@ import { createRoot } from 'react-dom/client';
 import { queryClient } from './api';
 import { App } from './shell/App';
 import { applyTheme, applyTokens } from './theme/theme';
+import { applyWindowIcon } from './theme/window-icon';
 
+applyWindowIcon();
 applyTokens();
 applyTheme('system');
 

@@ -2,7 +2,6 @@
   .menu {
     width: max-content;
     min-width: 200px;
-    max-width: 320px;
   }
   .item {
     position: relative;

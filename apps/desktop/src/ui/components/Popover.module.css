@@ -7,7 +7,10 @@
     padding: 6px;
     border: 1px solid var(--color-hairline);
     border-radius: 12px;
-    background: var(--color-card);
+    background: light-dark(
+      var(--color-card),
+      color-mix(in srgb, var(--color-card), var(--color-raised))
+    );
     box-shadow: var(--shadow-overlay);
     color: var(--color-text);
     position-anchor: auto;

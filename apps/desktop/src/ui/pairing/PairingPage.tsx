@@ -10,7 +10,7 @@ import { usePairingState } from './use-pairing-state';
 const INSTRUCTIONS = [
   {
     title: 'Open Nearside on your phone',
-    detail: 'Tap Pair with computer, or Add computer in Devices.',
+    detail: 'Tap Pair with computer or Add computer.',
   },
   { title: 'Scan the code', detail: 'Point the phone’s camera at this screen.' },
   { title: 'Compare the numbers', detail: 'Both devices show six digits. Allow it on each.' },

@@ -37,6 +37,12 @@
   overflow-wrap: anywhere;
   transition: background-color var(--motion-quick);
 }
+.name > bdi {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
 .name:hover {
   background: var(--color-pressed);
 }
