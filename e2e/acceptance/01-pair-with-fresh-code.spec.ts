@@ -12,8 +12,8 @@ test('scanning a fresh code and allowing it makes an active, connected pairing',
   await expect(desktopPage.getByRole('img', { name: /QR code/ })).toBeVisible();
 
   await scanQrCode(phonePage, await readQrCode(desktop));
-  const matchNumber = await phonePage.getByText(/^\d{3}\s\d{3}$/).innerText();
-  await expect(desktopPage.getByText(matchNumber)).toBeVisible();
+  const matchNumber = await getVisibleText(phonePage, /^\d{3}\s\d{3}$/).innerText();
+  await expect(desktopPage.getByRole('group', { name: 'Match number' })).toHaveText(matchNumber);
   await expect(phonePage.getByRole('button', { name: 'Allow' })).toBeDisabled();
   await allowOnPhone(phonePage);
   await desktopPage.getByRole('button', { name: 'Allow' }).click();
