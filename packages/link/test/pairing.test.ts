@@ -93,6 +93,17 @@ test('a fresh code that nobody answers reports an unreachable computer', async (
   expect(phone.pairingState).toEqual({ step: 'failed', error: 'unreachable' });
 });
 
+test('a refreshed code is reported as expired at once through the relay', async () => {
+  const { phone, desktop } = await startLinks();
+  desktop.link.pairing.createOffer();
+  const { qrCode } = desktop.pairingState;
+  await advanceTime();
+  desktop.link.pairing.createOffer();
+  phone.link.pairing.startWithQrCode(qrCode);
+  await advanceTime(1500);
+  expect(phone.pairingState).toEqual({ step: 'failed', error: 'code_expired' });
+});
+
 test('an offer allows one attempt', async () => {
   const { phone, desktop } = await startLinks({ hasBackend: false });
   desktop.link.pairing.createOffer();

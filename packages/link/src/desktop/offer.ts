@@ -20,7 +20,7 @@ import { createProof, fitDeviceName } from '../pairing/transcript';
 import type { Channel } from '../ports/channel';
 import type { Unsubscribe } from '../ports/scheduler';
 import { createConnectionLoop } from '../routes/connection-loop';
-import { parseUnverifiedHandshake } from '../session/handshake-events';
+import { createHandshakeEvent, parseUnverifiedHandshake } from '../session/handshake-events';
 import { createDeferred } from '../tasks/deferred';
 import type { RetryLoop } from '../tasks/retry-loop';
 
@@ -83,17 +83,25 @@ export class Offer {
 
     if (channel === this.room) this.room = null;
     this.claim.resolve({ channel, commit });
-    this.close();
+    this.release();
     return true;
   }
 
+  /** Withdraws an unused offer. The backend can still hand out its room, so the room says so. */
   close(): void {
+    this.room?.send(
+      createHandshakeEvent(this.pairingId, { step: 'abort', code: 'code_expired' }, this.keyPair),
+    );
+    this.claim.reject(new LinkError('code_expired', 'the offer closed unused'));
+    this.release();
+  }
+
+  private release(): void {
     this.isClosed = true;
     this.cancelExpiry();
     this.relayLoop.stop();
     this.room?.close();
     this.room = null;
-    this.claim.reject(new LinkError('code_expired', 'the offer closed unused'));
   }
 
   /** The expiry timer runs late after the computer has slept, so the clock is checked too. */

@@ -26,7 +26,7 @@ import { createHandshakeEvent, parseUnverifiedHandshake } from '../session/hands
 import { createDeferred, type Deferred } from '../tasks/deferred';
 
 /** For a step that the peer sends by itself. */
-const STEP_TIMEOUT_MS = 20 * SECOND_MS;
+const STEP_TIMEOUT_MS = 10 * SECOND_MS;
 /** For a step that waits for a user. */
 export const USER_TIMEOUT_MS = 5 * MINUTE_MS;
 
