@@ -1,5 +1,6 @@
 import type { HeadlessBehavior } from './behavior';
 import { messagesBehavior } from './messages';
+import { filesBehavior } from './files';
 
 /** What the headless phone does for each feature. */
-export const HEADLESS_BEHAVIORS: HeadlessBehavior[] = [messagesBehavior];
+export const HEADLESS_BEHAVIORS: HeadlessBehavior[] = [messagesBehavior, filesBehavior];

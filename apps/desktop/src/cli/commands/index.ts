@@ -1,6 +1,7 @@
 import type { CommandDefinition } from '../command';
 import { getStatusCommand } from './get-status';
 import { sendTextCommand } from './send-text';
+import { sendFileCommand } from './send-file';
 
 /** Every command, in the order of `--help`. */
-export const COMMANDS: CommandDefinition[] = [getStatusCommand, sendTextCommand];
+export const COMMANDS: CommandDefinition[] = [getStatusCommand, sendTextCommand, sendFileCommand];
