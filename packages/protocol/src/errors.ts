@@ -63,6 +63,13 @@ const ERROR_TEXTS = {
   transfer_corrupt: 'It was damaged on the way',
   transfer_stalled: 'The other device was out of reach for 10 minutes',
   no_app_for_file: 'No app can open this file',
+
+  // Screen, control and apps
+  screen_busy: 'The phone is sharing its screen with another computer',
+  phone_locked: 'Unlock your phone first',
+  screen_protected: 'For your safety, this screen only works on the phone itself',
+  no_text_field: 'Select a text field on the phone first',
+  app_not_installed: 'That app is not on the phone, or cannot be opened',
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_TEXTS;
