@@ -24,6 +24,10 @@ function receivePhones(phones: PhoneSummary[]) {
     showToast(`${name} is no longer paired`, { tone: 'info' });
     queryClient.removeQueries({ predicate: (query) => query.queryHash.includes(pairingId) });
   }
+
+  // Settings also exists without a phone, so it would otherwise stay open.
+  const isLastPhoneRemoved = phones.length === 0 && previousPhones.length > 0;
+  if (isLastPhoneRemoved && useRoute.getState().page === 'settings') navigate('');
 }
 
 /** Keeps the stores of phones and settings current. Returns true once both have loaded. */

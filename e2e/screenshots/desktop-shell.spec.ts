@@ -1,0 +1,78 @@
+import { OFFER_LIFETIME_MS } from '@nearside/protocol';
+import type { Page } from '@playwright/test';
+import { captureDesktop } from '../support/capture';
+import { test } from '../support/playwright';
+
+async function captureBothWidths(page: Page, name: string) {
+  await page.setViewportSize({ width: 900, height: 620 });
+  await captureDesktop(page, `${name}-narrow`);
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await captureDesktop(page, name);
+}
+
+test.use({ hasSampleData: true });
+
+test('pairing', async ({ desktopPage, desktop, nodePhone, testbed }) => {
+  const manualCode = desktopPage.getByRole('code');
+  await manualCode.waitFor();
+  await captureBothWidths(desktopPage, 'pairing');
+
+  await testbed.clock.advance(OFFER_LIFETIME_MS);
+  await desktopPage.getByText('Code expired').waitFor();
+  await captureDesktop(desktopPage, 'pairing-expired');
+
+  await desktopPage.getByRole('button', { name: 'Refresh code' }).click();
+  nodePhone.runtime.link.pairing.startWithManualCode(await manualCode.innerText());
+  await desktopPage.getByRole('button', { name: 'Allow' }).waitFor();
+  await captureDesktop(desktopPage, 'pairing-confirm');
+  await desktopPage.getByRole('button', { name: 'Allow' }).click();
+  await captureDesktop(desktopPage, 'pairing-waiting');
+
+  await desktop.stop();
+  await captureDesktop(desktopPage, 'quit');
+});
+
+test('shell', async ({ pairNodePhone, openDesktop, desktopPage }) => {
+  await pairNodePhone();
+  await openDesktop();
+  await desktopPage.getByRole('region', { name: 'Phone status' }).waitFor();
+  await captureBothWidths(desktopPage, 'shell');
+
+  await desktopPage.keyboard.press('ControlOrMeta+k');
+  await captureDesktop(desktopPage, 'search');
+  await desktopPage.keyboard.type('ma');
+  await captureDesktop(desktopPage, 'search-results');
+  await desktopPage.keyboard.type('zzz');
+  await captureDesktop(desktopPage, 'search-empty');
+  await desktopPage.keyboard.press('Escape');
+
+  await desktopPage.keyboard.press('ControlOrMeta+Comma');
+  await captureBothWidths(desktopPage, 'settings');
+  await desktopPage.keyboard.press('ControlOrMeta+Slash');
+  await captureDesktop(desktopPage, 'shortcuts');
+});
+
+test('offline', async ({
+  pairNodePhone,
+  openDesktop,
+  desktopPage,
+  desktop,
+  nodePhone,
+  testbed,
+}) => {
+  const pairingId = await pairNodePhone();
+  await testbed.pair(await testbed.addPhone(), desktop);
+  await desktop.api.phones.rename({ pairingId, name: 'Телефон Александры Константиновны 山田' });
+  await openDesktop();
+  nodePhone.network.setConnection('none');
+  const helpButton = desktopPage.getByRole('button', { name: 'Why can’t I connect?' }).first();
+  await helpButton.waitFor();
+  await captureBothWidths(desktopPage, 'shell-offline');
+
+  await desktopPage.getByTitle('Switch phone').click();
+  await captureDesktop(desktopPage, 'phone-switcher');
+  await desktopPage.keyboard.press('Escape');
+
+  await helpButton.click();
+  await captureBothWidths(desktopPage, 'connection-help');
+});
