@@ -1,0 +1,106 @@
+import type { Peer, ReadonlyStore } from '@nearside/link';
+import { type ErrorCode, getErrorCode, getFeatureRefusal } from '@nearside/protocol';
+import {
+  getMessagingSetup,
+  listThreads,
+  MAX_THREAD_PAGE_SIZE,
+  type MessagingSetup,
+  type Thread,
+  type ThreadCursor,
+  threadsChanged,
+} from '@nearside/protocol/features/messages';
+import { createStore } from 'zustand/vanilla';
+
+/** Fills the window, and is quick for the phone to seal. */
+const FIRST_PAGE_SIZE = 30;
+
+export interface SyncedThread extends Thread {
+  /** Increases whenever the thread's messages may have changed. */
+  revision: number;
+}
+
+export interface ThreadSyncState {
+  threads: ReadonlyMap<string, SyncedThread>;
+  /** True once the last page has arrived. */
+  isComplete: boolean;
+  error: ErrorCode | null;
+  setup: MessagingSetup;
+}
+
+export interface ThreadSync {
+  readonly store: ReadonlyStore<ThreadSyncState>;
+  reload(): Promise<void>;
+}
+
+/** Mirrors the phone's threads in memory. They outlast a session, but not the phone's consent. */
+export function syncThreads(peer: Peer): ThreadSync {
+  const store = createStore<ThreadSyncState>(() => ({
+    threads: new Map(),
+    isComplete: false,
+    error: null,
+    setup: { sims: [], defaultSmsPackage: null },
+  }));
+  let controller = new AbortController();
+  let revision = 0;
+  /** Threads reported since the reload began. A page never overwrites an event, which is newer. */
+  let reportedIds = new Set<string>();
+
+  function applyChange(changedThreads: Thread[], removedIds: string[]) {
+    const threads = new Map(store.getState().threads);
+    revision += 1;
+    for (const thread of changedThreads) {
+      threads.set(thread.id, { ...thread, revision });
+      reportedIds.add(thread.id);
+    }
+    for (const id of removedIds) {
+      threads.delete(id);
+      reportedIds.add(id);
+    }
+    store.setState({ threads });
+  }
+
+  async function loadThreads(signal: AbortSignal) {
+    const isUnreported = (id: string) => !reportedIds.has(id);
+    let after: ThreadCursor | null = null;
+    do {
+      const limit: number = after ? MAX_THREAD_PAGE_SIZE : FIRST_PAGE_SIZE;
+      const page = await peer.request(listThreads, { after, limit }, { signal });
+      applyChange(
+        page.threads.filter(({ id }) => isUnreported(id)),
+        [],
+      );
+      const last: Thread | undefined = page.threads.at(-1);
+      after = page.hasMore && last ? { id: last.id, lastAt: last.lastAt } : null;
+    } while (after);
+    applyChange([], [...store.getState().threads.keys()].filter(isUnreported));
+    store.setState({ isComplete: true });
+  }
+
+  async function loadSetup(signal: AbortSignal) {
+    store.setState({ setup: await peer.request(getMessagingSetup, {}, { signal }) });
+  }
+
+  async function reload() {
+    controller.abort();
+    controller = new AbortController();
+    reportedIds = new Set();
+    const { signal } = controller;
+    store.setState({ error: null });
+    try {
+      await Promise.all([loadThreads(signal), loadSetup(signal)]);
+    } catch (error) {
+      if (!signal.aborted) store.setState({ error: getErrorCode(error) });
+    }
+  }
+
+  peer.subscribe(threadsChanged, ({ threads, removedIds }) => applyChange(threads, removedIds));
+  peer.runWhileAvailable('messages', () => {
+    void reload();
+    return () => controller.abort();
+  });
+  peer.store.subscribe(({ profile }) => {
+    if (profile && getFeatureRefusal(profile, 'messages'))
+      store.setState(store.getInitialState(), true);
+  });
+  return { store, reload };
+}

@@ -1,0 +1,3 @@
+export * from './ContactCombobox';
+export * from './people';
+export * from './PersonAvatar';

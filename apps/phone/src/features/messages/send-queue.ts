@@ -1,0 +1,209 @@
+import { createSerialQueue, type Peer, runInBackground } from '@nearside/link';
+import { type ErrorCode, getErrorCode, MINUTE_MS, SECOND_MS } from '@nearside/protocol';
+import {
+  getRemainingSendTime,
+  type OutgoingText,
+  SEND_TIMEOUT_MS,
+  type SendReport,
+  sendReported,
+} from '@nearside/protocol/features/messages';
+import type { FeatureContext } from '../../runtime/context';
+import type { ContactsFeature } from '../contacts';
+import { coalesceCalls } from '../coalesce-calls';
+import { createSendRecords, type SendRecord, toSendReport } from './send-records';
+import { getSendOutcome, type SendOutcome, validateText } from './send-rules';
+import type { PreparedText } from './text-preparer';
+
+export const SERVICE_POLL_INTERVAL_MS = 3 * SECOND_MS;
+export const RADIO_TIMEOUT_MS = 2 * MINUTE_MS;
+
+/** A picture that could not be fetched for one of these reasons is fetched again. */
+const TRANSIENT_ERRORS: ErrorCode[] = [
+  'offline',
+  'paused',
+  'timeout',
+  'outcome_unknown',
+  'unavailable',
+];
+
+interface QueuedText {
+  record: SendRecord;
+  text: OutgoingText;
+  /** In the monotonic clock. */
+  deadline: number;
+  prepared?: PreparedText;
+}
+
+interface SendQueueOptions {
+  context: FeatureContext;
+  peer: Peer;
+  contacts: ContactsFeature;
+  prepareText(text: OutgoingText): Promise<PreparedText>;
+}
+
+/** Sends one computer's texts in order. Each id reaches the radio at most once. */
+export function createSendQueue({ context, peer, contacts, prepareText }: SendQueueOptions) {
+  const { services, activity, permissions, logger } = context;
+  const { scheduler } = services;
+  const records = createSendRecords(services.database, peer.pairingId);
+  const queuedTexts = new Set<QueuedText>();
+  const enqueueRequest = createSerialQueue();
+  const enqueuePass = createSerialQueue();
+  const poll = coalesceCalls(scheduler, SERVICE_POLL_INTERVAL_MS, startPass);
+  let isDisposed = false;
+
+  async function saveRecord(record: SendRecord) {
+    if (isDisposed) return;
+    const { id, title, status, error, createdAt } = record;
+    await records.save(record);
+    await activity.save({
+      id,
+      pairingId: peer.pairingId,
+      kind: 'text',
+      direction: 'toPhone',
+      title,
+      status,
+      error: error ?? undefined,
+      createdAt,
+    });
+  }
+
+  async function updateRecord(record: SendRecord, change: SendOutcome & Partial<SendRecord>) {
+    const next = Object.assign(record, { text: null }, change, { revision: record.revision + 1 });
+    const report = toSendReport(next);
+    await saveRecord({ ...next });
+    peer.send(sendReported, report);
+  }
+
+  function getRefusal(): ErrorCode | null {
+    if (!peer.store.getState().profile?.enabledFeatures.includes('messages'))
+      return 'feature_disabled';
+    return permissions.store.getState().sms === 'granted' ? null : 'permission_needed';
+  }
+
+  /** Resolves at the radio's result or at its timeout. A result after that is still recorded. */
+  function transmitText(record: SendRecord, prepared: PreparedText): Promise<void> {
+    return new Promise((resolve) => {
+      function finish(outcome: SendOutcome) {
+        cancelTimeout();
+        runInBackground(logger, 'messages.record', updateRecord(record, outcome).finally(resolve));
+      }
+      const cancelTimeout = scheduler.schedule(RADIO_TIMEOUT_MS, () =>
+        finish({ status: 'unconfirmed', error: null }),
+      );
+      prepared.transmit().then(
+        (results) => finish(getSendOutcome(results)),
+        (error) => finish({ status: 'failed', error: getErrorCode(error) }),
+      );
+    });
+  }
+
+  /** Returns the text once it can go to the radio, or the reason why it cannot yet. */
+  async function checkReadiness(queued: QueuedText): Promise<PreparedText | ErrorCode> {
+    try {
+      const refusal = getRefusal();
+      if (refusal) return refusal;
+      queued.prepared ??= await prepareText(queued.text);
+      if (!(await services.smsRadio.hasService(queued.prepared.simId))) return 'no_service';
+      return peer.store.getState().isPaused ? 'paused' : queued.prepared;
+    } catch (error) {
+      return getErrorCode(error);
+    }
+  }
+
+  async function attemptText(queued: QueuedText) {
+    const { record, text } = queued;
+    const readiness = await checkReadiness(queued);
+    if (isDisposed) return;
+
+    const isExpired = scheduler.getMonotonicTime() >= queued.deadline;
+    const isWaiting =
+      typeof readiness === 'string' &&
+      (readiness === 'no_service' || TRANSIENT_ERRORS.includes(readiness));
+    if (isWaiting && !isExpired) {
+      if (record.error !== readiness)
+        await updateRecord(record, { status: 'queued', error: readiness, text });
+      return;
+    }
+
+    queuedTexts.delete(queued);
+    if (isExpired) return updateRecord(record, { status: 'failed', error: 'text_expired' });
+    if (typeof readiness === 'string')
+      return updateRecord(record, { status: 'failed', error: readiness });
+    // Stored before the effect: after a crash from here on, the text is unconfirmed and never resent.
+    await updateRecord(record, {
+      status: 'sending',
+      error: null,
+      startedAt: scheduler.getWallTime(),
+    });
+    if (!isDisposed) await transmitText(record, readiness);
+  }
+
+  function startPass() {
+    const pass = enqueuePass(async () => {
+      try {
+        for (const queued of queuedTexts) await attemptText(queued);
+      } finally {
+        if (queuedTexts.size > 0) poll.trigger();
+      }
+    });
+    runInBackground(logger, 'messages.send', pass);
+  }
+
+  async function restoreRecords() {
+    for (const record of await records.listUnfinished()) {
+      if (record.text) {
+        const deadline =
+          scheduler.getMonotonicTime() + getRemainingSendTime(record, scheduler.getWallTime());
+        queuedTexts.add({ record, text: record.text, deadline });
+      } else {
+        await updateRecord(record, { status: 'unconfirmed', error: null });
+      }
+    }
+    startPass();
+  }
+
+  async function acceptText(text: OutgoingText, requestDeadline: number): Promise<SendReport> {
+    const [existing] = await records.listByIds([text.id]);
+    if (existing) return toSendReport(existing);
+
+    const now = scheduler.getMonotonicTime();
+    const deadline = Math.min(requestDeadline, now + SEND_TIMEOUT_MS);
+    const createdAt = scheduler.getWallTime();
+    const error = validateText(text, services.device.getRegion()) ?? getRefusal();
+    const record: SendRecord = {
+      id: text.id,
+      status: error ? 'failed' : 'queued',
+      error,
+      startedAt: null,
+      revision: 0,
+      text: error ? null : text,
+      title: (await Promise.all(text.to.map(contacts.getDisplayName))).join(', '),
+      createdAt,
+      expiresAt: createdAt + deadline - now,
+    };
+    await saveRecord(record);
+    const report = toSendReport(record);
+    if (!error) {
+      queuedTexts.add({ record, text, deadline });
+      startPass();
+    }
+    return report;
+  }
+
+  runInBackground(logger, 'messages.restore', enqueueRequest(restoreRecords));
+  peer.onDispose(async (reason) => {
+    isDisposed = true;
+    queuedTexts.clear();
+    poll.cancel();
+    if (reason === 'unpaired') await records.removeAll();
+  });
+
+  return {
+    accept: (text: OutgoingText, deadline: number) =>
+      enqueueRequest(() => acceptText(text, deadline)),
+    /** Waits for earlier calls of `accept`, so that a missing id was never accepted. */
+    listReports: (ids: string[]) =>
+      enqueueRequest(async () => (await records.listByIds(ids)).map(toSendReport)),
+  };
+}
