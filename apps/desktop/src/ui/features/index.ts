@@ -1,4 +1,5 @@
 import type { FeatureUi } from '../app';
+import { messagesUi } from './messages';
 
 /** Every feature's part of the interface. Phone-card items and settings appear in this order. */
-export const FEATURE_UIS: FeatureUi[] = [];
+export const FEATURE_UIS: FeatureUi[] = [messagesUi];
