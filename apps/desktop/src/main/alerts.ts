@@ -86,9 +86,9 @@ export function createAlerts(
       isSilent,
       isUrgent: category === 'calls' && actions.length > 0,
       actions,
-      onClick: () => runInBackground(logger, 'window.open_failed', openWindow(path)),
+      onClick: () => runInBackground(logger, 'window.open', openWindow(path)),
     });
-    runInBackground(logger, 'alert.show_failed', shown);
+    runInBackground(logger, 'alert.show', shown);
   }
 
   function presentLimitedAlert(alert: Alert) {
@@ -119,7 +119,7 @@ export function createAlerts(
     },
     close(key) {
       deferredAlerts.delete(key);
-      runInBackground(logger, 'alert.close_failed', alertPresenter.close(key));
+      runInBackground(logger, 'alert.close', alertPresenter.close(key));
     },
     stop() {
       cancelWindow?.();

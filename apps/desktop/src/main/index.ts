@@ -8,7 +8,7 @@ import { acquireInstanceLock } from './instance/instance-lock';
 import { createDesktopServices } from './os/create-services';
 import { startCompanion } from './start-companion';
 
-/** Defined by build.ts. */
+/** Defined by the build. */
 declare const FIREBASE_CONFIG: FirebaseConfig | null;
 
 const DEFAULT_LAN_PORT = 28517;

@@ -148,7 +148,7 @@ export async function startCompanion(options: CompanionOptions): Promise<Compani
     }
   }
   const stop = () => (stopped ??= runCleanups());
-  const quit = () => runInBackground(logger, 'companion.quit_failed', stop().then(options.onQuit));
+  const quit = () => runInBackground(logger, 'companion.quit', stop().then(options.onQuit));
 
   try {
     return { ...(await startParts(options, cleanups, quit)), stop };

@@ -1,8 +1,12 @@
 import { randomBytes } from 'node:crypto';
+import { createSocket } from 'node:dgram';
+import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 import { runInBackground, type Logger, type Scheduler, type Unsubscribe } from '@nearside/link';
 import { HEARTBEAT_INTERVAL_MS, MDNS_SERVICE_TYPE } from '@nearside/protocol';
 import type { LocalNetwork } from './types';
+
+const MDNS_PORT = 5353;
 
 /** IPv4 first. An IPv6 link-local address needs a zone, which the phone cannot know. */
 function listInterfaceAddresses(): string[] {
@@ -13,9 +17,20 @@ function listInterfaceAddresses(): string[] {
     .map(({ address }) => address);
 }
 
+/** The library ends the process when it cannot bind, as when a program holds the port alone. */
+async function assertMdnsPortAvailable(): Promise<void> {
+  const socket = createSocket({ type: 'udp4', reuseAddr: true });
+  try {
+    await once(socket.bind(MDNS_PORT), 'listening');
+  } finally {
+    socket.close();
+  }
+}
+
 /** The names are random, so that the announcement tells the network nothing about the user. */
 async function publishService(port: number, logger: Logger): Promise<Unsubscribe> {
   const { Bonjour } = await import('bonjour-service');
+  await assertMdnsPortAvailable();
   const name = `nearside-${randomBytes(4).toString('hex')}`;
   const bonjour = new Bonjour({}, () => logger.log('mdns.failed'));
   bonjour.publish({ name, host: `${name}.local`, type: MDNS_SERVICE_TYPE, port, probe: false });
@@ -43,7 +58,7 @@ export function createLocalNetwork(
         if (publication)
           runInBackground(
             logger,
-            'mdns.failed',
+            'mdns',
             publication.then((unpublish) => unpublish()),
           );
         publication = null;
@@ -58,7 +73,7 @@ export function createLocalNetwork(
         unpublishService();
         if (addresses === '') return;
         publication = publishService(port, logger);
-        runInBackground(logger, 'mdns.failed', publication);
+        runInBackground(logger, 'mdns', publication);
       }
 
       checkAddresses();

@@ -1,0 +1,43 @@
+import { join } from 'node:path';
+import type { FirebaseConfig } from '@nearside/link/firebase/config';
+import { build } from 'esbuild';
+
+/**
+ * Packages that are imported at first use. They load native code or data files from their own
+ * directory, or are CommonJS, whose named exports a split bundle loses.
+ */
+const EXTERNAL_PACKAGES = [
+  '@crosscopy/clipboard',
+  '@napi-rs/keyring',
+  '@jellybrick/dbus-next',
+  'bonjour-service',
+  'firebase',
+];
+
+/** Bundled CommonJS packages use these names, which an ES module lacks. */
+const COMMONJS_BANNER = `import { createRequire as createBundleRequire } from 'node:module';
+const require = createBundleRequire(import.meta.url), __filename = import.meta.filename;`;
+
+/** Writes `<outputDirectory>/<name>/index.js`, from where `node_modules` must be resolvable. */
+export function buildNodeProgram(
+  name: 'main' | 'cli',
+  outputDirectory: string,
+  firebaseConfig: FirebaseConfig | null,
+) {
+  return build({
+    entryPoints: [join(import.meta.dirname, 'src', name, 'index.ts')],
+    outdir: join(outputDirectory, name),
+    platform: 'node',
+    target: 'node20',
+    format: 'esm',
+    bundle: true,
+    // Keeps each dynamic import in a file of its own, which is read only when it is needed.
+    splitting: true,
+    minify: true,
+    sourcemap: true,
+    metafile: true,
+    external: EXTERNAL_PACKAGES,
+    banner: { js: COMMONJS_BANNER },
+    define: { FIREBASE_CONFIG: JSON.stringify(firebaseConfig) },
+  });
+}
