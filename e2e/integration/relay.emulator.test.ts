@@ -1,10 +1,10 @@
-import { allowPairing, createOffer } from '@nearside/dev/devices/pairing';
-import { DAY_MS, defineRequest, SECOND_MS } from '@nearside/protocol';
+import { allowPairing, createOffer, waitForStep } from '@nearside/dev/devices/pairing';
+import { DAY_MS, defineRequest, LinkError, SECOND_MS } from '@nearside/protocol';
 import { describe, expect, test, vi } from 'vitest';
 import { z } from 'zod';
 import { startPairedDevices, startUnpairedDevices } from '../support/devices';
 import { echoRequest, serveEcho } from '../support/echo';
-import { getRoomRef, listRoomDocuments } from '../support/firebase-admin';
+import { getRoomRef, listRoomDocuments, readRoom } from '../support/firebase-admin';
 import { containsMarker, createMarker, startMarkerCheck } from '../support/marker-check';
 import { getRoomId, recordRoomDocuments } from '../support/relay-recorder';
 
@@ -23,7 +23,8 @@ describe('pairing across networks', () => {
 
   test('a manual code pairs through the relay', async () => {
     const { phone, desktop } = await startUnpairedDevices(ON_OTHER_NETWORK);
-    const { manualCode } = await createOffer(desktop.link);
+    const { manualCode, qrCode } = await createOffer(desktop.link);
+    await expect.poll(() => readRoom(JSON.parse(qrCode).roomId)).toBeDefined();
 
     phone.runtime.link.pairing.startWithManualCode(manualCode);
     await Promise.all([allowPairing(phone.runtime.link), allowPairing(desktop.link)]);
@@ -45,6 +46,26 @@ describe('pairing across networks', () => {
       expect(await getDesktopPeer().request(echoRequest, { text: 'hi' })).toEqual({ text: 'hi' });
     },
   );
+
+  test('a refused registration stays on Confirm with pairing_rejected', async () => {
+    const { phone, desktop } = await startUnpairedDevices(ON_LAN);
+    const { pairing } = phone.runtime.link;
+    const { qrCode } = await createOffer(desktop.link);
+    await getRoomRef(JSON.parse(qrCode).roomId).set({
+      state: 'active',
+      phonePubKey: 'another-key',
+    });
+
+    pairing.startWithQrCode(qrCode);
+    for (const device of [pairing, desktop.link.pairing]) {
+      await waitForStep(device.store, 'confirming');
+      device.allow();
+    }
+
+    await expect
+      .poll(pairing.store.getState)
+      .toMatchObject({ step: 'confirming', error: 'pairing_rejected' });
+  });
 
   test('devices that paired without internet access use the relay later', async () => {
     const { phone, waitForRoute, getRoutes } = await startPairedDevices({
@@ -150,10 +171,24 @@ describe('unpairing', () => {
     const roomId = await getRoomId(phone, pairingId);
     phone.network.setConnection('none');
     await desktop.link.unpair(pairingId);
-    await expect.poll(async () => (await getRoomRef(roomId).get()).get('state')).toBe('revoked');
+    await expect.poll(() => readRoom(roomId)).toMatchObject({ state: 'revoked' });
     await desktop.stop();
 
     phone.network.setConnection('otherNetwork');
+    await expect.poll(() => listPeers(phone.runtime.link)).toEqual([]);
+  });
+
+  test("the phone learns through the relay of the computer's offline unpair", async () => {
+    const { phone, desktop, pairingId } = await startPairedDevices(ON_OTHER_NETWORK);
+    const revokePairing = vi
+      .spyOn(desktop.services.backend, 'revokePairing')
+      .mockRejectedValue(new LinkError('backend_unreachable'));
+    await desktop.link.unpair(pairingId);
+    await desktop.stop();
+    expect(listPeers(phone.runtime.link)).toHaveLength(1);
+
+    revokePairing.mockRestore();
+    await desktop.restart();
     await expect.poll(() => listPeers(phone.runtime.link)).toEqual([]);
   });
 
@@ -174,6 +209,22 @@ describe('confidentiality', () => {
     await devices.getDesktopPeer().request(echoRequest, { text: marker });
 
     expect(await findMarker(marker)).toEqual([]);
+  });
+
+  test('a text and its reply cross the relay and appear in no document or log', async () => {
+    const devices = await startPairedDevices(ON_OTHER_NETWORK);
+    const { phone, desktop, pairingId } = devices;
+    const { findMarker } = await startMarkerCheck(devices);
+    const [marker, number] = [createMarker(), '+12025550143'];
+
+    phone.smsStore.receiveText({ from: number, body: marker });
+    await expect
+      .poll(async () => JSON.stringify(await desktop.api.messages.listConversations({ pairingId })))
+      .toContain(marker);
+    await desktop.api.messages.send({ pairingId, to: [number], body: marker });
+    await expect.poll(() => JSON.stringify(phone.smsRadio.listTransmissions())).toContain(marker);
+
+    expect([...(await findMarker(marker)), ...(await findMarker(number.slice(2)))]).toEqual([]);
   });
 
   test("the computer's name appears in no document of a pairing through the relay", async () => {

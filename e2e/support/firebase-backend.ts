@@ -8,8 +8,9 @@ import { onTestFinished } from 'vitest';
 export function createTestBackend({
   config = getRunningEmulators(),
   scheduler = systemScheduler,
+  logger = { log() {} },
 } = {}) {
-  return createFirebaseBackend(config, { scheduler, logger: { log() {} } });
+  return createFirebaseBackend(config, { scheduler, logger });
 }
 
 /** Records what `room` delivers, and closes it when the test ends. */

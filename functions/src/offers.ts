@@ -47,9 +47,9 @@ export async function openOffer(
   return createGrant(roomId, 'desktop', desktopPubKey);
 }
 
-function isClaimable(room: Room | undefined, phonePubKey: string): room is PendingRoom {
+function isClaimable(room: Room, phonePubKey: string): room is PendingRoom {
   return (
-    room?.state === 'pending' &&
+    room.state === 'pending' &&
     room.claimableUntil.toMillis() > Date.now() &&
     (room.phonePubKey === null || room.phonePubKey === phonePubKey)
   );
@@ -62,11 +62,15 @@ async function findRoomId(locator: OfferLocator): Promise<string | undefined> {
   return docs.length === 1 ? docs[0]?.id : undefined;
 }
 
-/** Returns the desktop's key, or undefined when the room has no offer for `phonePubKey`. */
+/**
+ * Returns the desktop's key, or undefined when the room has no offer for `phonePubKey`. A missing
+ * room is not a failed lookup: its id cannot be guessed, and its offer may be about to open.
+ */
 function claimRoom(roomId: string, phonePubKey: string): Promise<string | undefined> {
   const roomRef = getRooms().doc(roomId);
   return getFirestore().runTransaction(async (transaction) => {
     const room = (await transaction.get(roomRef)).data();
+    if (!room) throw createRefusal({ code: 'not_found' }, 'locator.roomId matches no room');
     if (!isClaimable(room, phonePubKey)) return undefined;
     transaction.set(roomRef, { ...room, phonePubKey });
     return room.desktopPubKey;

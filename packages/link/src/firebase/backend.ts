@@ -1,4 +1,13 @@
-import { deriveRoomId, MINUTE_MS, SECOND_MS, type Role } from '@nearside/protocol';
+import {
+  deriveRoomId,
+  getErrorCode,
+  LinkError,
+  MINUTE_MS,
+  SECOND_MS,
+  type KeyPair,
+  type OfferLocator,
+  type Role,
+} from '@nearside/protocol';
 import { MAX_REVOCATIONS_PER_CALL, proofSubjects } from '@nearside/protocol/features/backend';
 import { setLogLevel } from 'firebase/app';
 import {
@@ -17,6 +26,8 @@ import { createServerClock } from './server-clock';
 const REGISTRATION_TIMEOUT_MS = 8 * SECOND_MS;
 const CALL_TIMEOUT_MS = 20 * SECOND_MS;
 const DELETION_TIMEOUT_MS = MINUTE_MS;
+const MAX_CLAIM_ATTEMPT_COUNT = 5;
+const CLAIM_RETRY_DELAY_MS = SECOND_MS;
 
 export function createFirebaseBackend(config: FirebaseConfig, services: BackendServices): Backend {
   // The SDK's own messages name rooms. Failures reach `services.logger` as codes.
@@ -45,6 +56,26 @@ export function createFirebaseBackend(config: FirebaseConfig, services: BackendS
     } catch (error) {
       await client.dispose();
       throw error;
+    }
+  }
+
+  /** The desktop shows its QR code at once, so a scan can arrive before the offer's room exists. */
+  async function requestClaim(locator: OfferLocator, keyPair: KeyPair) {
+    const params = { locator, phonePubKey: keyPair.publicKey };
+    const subject = proofSubjects.claimOffer(locator);
+    for (let attemptCount = 1; ; attemptCount++) {
+      try {
+        return await awaitCall(
+          functions.requestGrant('claimPairingOffer', params, subject, keyPair),
+        );
+      } catch (error) {
+        if (getErrorCode(error) !== 'not_found') throw error;
+      }
+      if (attemptCount === MAX_CLAIM_ATTEMPT_COUNT)
+        throw new LinkError('code_expired', 'locator.roomId matches no room');
+      await new Promise<void>((resolve) =>
+        services.scheduler.schedule(CLAIM_RETRY_DELAY_MS, resolve),
+      );
     }
   }
 
@@ -97,11 +128,7 @@ export function createFirebaseBackend(config: FirebaseConfig, services: BackendS
       return openOfferRoom(deriveRoomId(keyPair.publicKey), 'desktop', token);
     },
     async claimOffer(locator, keyPair) {
-      const params = { locator, phonePubKey: keyPair.publicKey };
-      const subject = proofSubjects.claimOffer(locator);
-      const { roomId, desktopPubKey, token } = await awaitCall(
-        functions.requestGrant('claimPairingOffer', params, subject, keyPair),
-      );
+      const { roomId, desktopPubKey, token } = await requestClaim(locator, keyPair);
       return { desktopPubKey, room: await openOfferRoom(roomId, 'phone', token) };
     },
     registerPairing: (membership) =>

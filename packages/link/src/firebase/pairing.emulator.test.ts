@@ -7,6 +7,7 @@ import {
   startEmulatorProxy,
 } from '../../../../e2e/support/firebase-backend';
 import { createSignedPairing } from '../../../../e2e/support/pairing-keys';
+import { createDeferred } from '../tasks/deferred';
 import { systemScheduler } from '../tasks/system-scheduler';
 
 async function openOfferRooms(backendOptions = {}) {
@@ -74,6 +75,21 @@ test('a claim of an unknown offer rejects with code_expired', async () => {
   await expect(createTestBackend().claimOffer({ roomId }, phone.keyPair)).rejects.toMatchObject({
     code: 'code_expired',
   });
+});
+
+test('a claim that arrives before its offer succeeds once the offer opens', async () => {
+  const { roomId, record, phone, desktop } = createSignedPairing();
+  const firstRefusal = createDeferred();
+  const claim = createTestBackend({ logger: { log: () => firstRefusal.resolve() } }).claimOffer(
+    { roomId },
+    phone.keyPair,
+  );
+  await firstRefusal.promise;
+  observeRoom(await createTestBackend().openOffer(desktop.keyPair, createManualCode()));
+
+  const { desktopPubKey, room } = await claim;
+  room.close();
+  expect(desktopPubKey).toBe(record.desktopPubKey);
 });
 
 test('registration with a foreign key rejects with pairing_rejected', async () => {

@@ -107,7 +107,13 @@ export type CallableResult<Name extends CallableName> = z.infer<(typeof callable
 /** The `details` of a callable's error. */
 export const refusalSchema = z.discriminatedUnion('code', [
   z.object({
-    code: z.enum(['invalid_request', 'rate_limited', 'code_expired', 'pairing_rejected']),
+    code: z.enum([
+      'invalid_request',
+      'rate_limited',
+      'not_found',
+      'code_expired',
+      'pairing_rejected',
+    ]),
   }),
   z.object({ code: z.literal('pairing_revoked'), revocation: revocationSchema }),
   z.object({ code: z.literal('proof_expired'), serverTime: z.int() }),
