@@ -2,12 +2,14 @@ import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, readdir, readFile, rename, rm, stat, utimes } from 'node:fs/promises';
 import { join } from 'node:path';
-import { DAY_MS } from '@nearside/protocol';
+import { DAY_MS, MINUTE_MS } from '@nearside/protocol';
 import { execa } from 'execa';
+import { lock } from 'proper-lockfile';
 import { glob } from 'tinyglobby';
 import { ROOT_DIRECTORY } from './process';
 
 const CACHE_DIRECTORY = join(ROOT_DIRECTORY, '.cache/builds');
+const LOCK_OPTIONS = { stale: MINUTE_MS, retries: { retries: 1200, factor: 1, minTimeout: 500 } };
 const SHARED_SOURCES = ['package-lock.json', 'packages/*/src/**'];
 const IGNORED_SOURCES = [
   '**/node_modules/**',
@@ -72,6 +74,12 @@ async function listBuilds(targetDirectory: string) {
   return builds.sort((first, second) => second.usedAt - first.usedAt);
 }
 
+async function removeUnusedBuilds(targetDirectory: string): Promise<void> {
+  for (const { path, usedAt } of await listBuilds(targetDirectory)) {
+    if (Date.now() - usedAt > DAY_MS) await rm(path, { recursive: true, force: true });
+  }
+}
+
 /** Publishes by renaming, so that concurrent runs never serve a partial build. */
 async function build(target: Target, buildDirectory: string): Promise<void> {
   const { directory, getCommand } = TARGETS[target];
@@ -86,7 +94,7 @@ async function build(target: Target, buildDirectory: string): Promise<void> {
       preferLocal: true,
       env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production' },
     })`${getCommand(outputDirectory)}`;
-    if (!existsSync(buildDirectory)) await rename(outputDirectory, buildDirectory);
+    await rename(outputDirectory, buildDirectory);
   } finally {
     await rm(outputDirectory, { recursive: true, force: true });
   }
@@ -99,14 +107,18 @@ async function build(target: Target, buildDirectory: string): Promise<void> {
 export async function ensureBuild(target: Target): Promise<string> {
   const targetDirectory = join(CACHE_DIRECTORY, target);
   await mkdir(targetDirectory, { recursive: true });
-  const [latestBuild, ...olderBuilds] = await listBuilds(targetDirectory);
+  const [latestBuild] = await listBuilds(targetDirectory);
   if (latestBuild && process.env.NEARSIDE_REUSE_BUILDS?.includes(target)) return latestBuild.path;
 
-  for (const { path, usedAt } of olderBuilds) {
-    if (Date.now() - usedAt > DAY_MS) await rm(path, { recursive: true, force: true });
+  // Concurrent runs wait for one build instead of each making the same.
+  const releaseLock = await lock(targetDirectory, LOCK_OPTIONS);
+  try {
+    const buildDirectory = join(targetDirectory, await hashSources(target));
+    if (!existsSync(buildDirectory)) await build(target, buildDirectory);
+    await utimes(buildDirectory, new Date(), new Date());
+    await removeUnusedBuilds(targetDirectory);
+    return buildDirectory;
+  } finally {
+    await releaseLock();
   }
-  const buildDirectory = join(targetDirectory, await hashSources(target));
-  if (!existsSync(buildDirectory)) await build(target, buildDirectory);
-  await utimes(buildDirectory, new Date(), new Date());
-  return buildDirectory;
 }
