@@ -6,16 +6,16 @@ export const TAGLINE = 'Your phone, on your computer.';
 export const FEATURE_TEXTS: Record<FeatureId, { name: string; description: string }> = {
   messages: { name: 'Messages', description: 'Read and answer texts' },
   calls: { name: 'Calls', description: 'Place and answer calls' },
-  notifications: { name: 'Notifications', description: 'See, answer and dismiss them' },
-  photos: { name: 'Photos', description: 'Browse your newest pictures' },
+  notifications: { name: 'Notifications', description: 'See and answer alerts' },
+  photos: { name: 'Photos', description: 'Browse recent pictures' },
   files: { name: 'Files', description: 'Send files both ways' },
-  clipboard: { name: 'Clipboard', description: 'Copy on one, paste on the other' },
-  apps: { name: 'Apps', description: 'Open phone apps on the computer' },
+  clipboard: { name: 'Clipboard', description: 'Copy here, paste there' },
+  apps: { name: 'Apps', description: 'Open them on the computer' },
   screen: { name: 'Screen', description: 'See and control this phone' },
   a11y: { name: 'Screen reader', description: 'Use phone apps by keyboard and speech' },
   media: { name: 'Media', description: 'Control what is playing' },
-  ring: { name: 'Find phone', description: 'Ring this phone from the computer' },
-  links: { name: 'Links', description: 'Open web pages on the other device' },
+  ring: { name: 'Find phone', description: 'Ring it from the computer' },
+  links: { name: 'Links', description: 'Send web pages both ways' },
 };
 
 export type ConnectionStatus = 'lan' | 'relay' | 'offline' | 'paused';

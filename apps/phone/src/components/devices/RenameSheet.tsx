@@ -36,7 +36,6 @@ export function RenameSheet({ peer, onClose }: { peer: Peer; onClose(): void }) 
             : null
         }
         defaultValue={currentName}
-        autoFocus
         selectTextOnFocus
         enterKeyHint="done"
         onChangeText={setText}

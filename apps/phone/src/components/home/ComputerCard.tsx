@@ -11,6 +11,8 @@ import { LinkIllustration } from '../illustrations/LinkIllustration';
 import { AppText, Button, Card } from '../ui';
 import { ConnectionBadge } from './ConnectionBadge';
 
+const LONG_NAME_LENGTH = 20;
+
 interface ComputerCardProps {
   peer: Peer;
   reconnect: Action<[]>;
@@ -24,11 +26,19 @@ export function ComputerCard({ peer, reconnect }: ComputerCardProps) {
 
   return (
     <Card isPadded style={styles.card}>
-      <Animated.View key={status} entering={FadeIn.duration(MOTION.transitionMs)}>
+      <Animated.View
+        key={status}
+        entering={FadeIn.duration(MOTION.transitionMs)}
+        style={styles.column}
+      >
         <LinkIllustration status={status} />
       </Animated.View>
-      <View style={styles.identity}>
-        <AppText variant="headline" isCentered maxFontSizeMultiplier={1.6}>
+      <View style={[styles.column, styles.identity]}>
+        <AppText
+          variant={name.length > LONG_NAME_LENGTH ? 'heading' : 'headline'}
+          isCentered
+          maxFontSizeMultiplier={1.6}
+        >
           {name}
         </AppText>
         <ConnectionBadge status={status} />
@@ -56,7 +66,9 @@ export function ComputerCard({ peer, reconnect }: ComputerCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  // Two columns fit side by side only in landscape and on tablets.
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
   identity: { alignItems: 'center', gap: SPACING.sm },
-  actions: { marginTop: SPACING.sm, marginBottom: -SPACING.sm },
+  actions: { width: '100%', marginTop: SPACING.sm, marginBottom: -SPACING.sm },
 });

@@ -23,30 +23,16 @@ export function ConfirmStep({ desktopName, matchNumber, isWaiting, error }: Conf
       explanation="Allow only if your own computer shows this same number."
       onBack={goBack}
       footer={
-        <>
-          {isWaiting ? (
-            <Banner icon="laptop-outline" title="Now choose Allow on the computer" />
-          ) : (
-            <Card>
-              <ChoiceRow
-                role="checkbox"
-                title="The numbers match"
-                isChecked={isMatchConfirmed}
-                onPress={() => setIsMatchConfirmed(!isMatchConfirmed)}
-              />
-            </Card>
-          )}
-          <View style={styles.buttons}>
-            <Button variant="secondary" label="Cancel" onPress={goBack} style={styles.button} />
-            <Button
-              label="Allow"
-              isDisabled={!isMatchConfirmed}
-              isLoading={isWaiting}
-              onPress={() => pairing.allow()}
-              style={styles.button}
-            />
-          </View>
-        </>
+        <View style={styles.buttons}>
+          <Button variant="secondary" label="Cancel" onPress={goBack} style={styles.button} />
+          <Button
+            label="Allow"
+            isDisabled={!isMatchConfirmed}
+            isLoading={isWaiting}
+            onPress={() => pairing.allow()}
+            style={styles.button}
+          />
+        </View>
       }
     >
       {error && (
@@ -72,6 +58,18 @@ export function ConfirmStep({ desktopName, matchNumber, isWaiting, error }: Conf
           {formatMatchNumber(matchNumber)}
         </AppText>
       </View>
+      {isWaiting ? (
+        <Banner icon="laptop-outline" title="Now confirm on the computer" />
+      ) : (
+        <Card>
+          <ChoiceRow
+            role="checkbox"
+            title="The numbers match"
+            isChecked={isMatchConfirmed}
+            onPress={() => setIsMatchConfirmed(!isMatchConfirmed)}
+          />
+        </Card>
+      )}
     </OnboardingFrame>
   );
 }

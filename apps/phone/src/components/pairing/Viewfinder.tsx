@@ -32,7 +32,7 @@ export function Viewfinder({ isConnecting, children }: ViewfinderProps) {
       {isConnecting && (
         <View style={styles.progress}>
           <ActivityIndicator aria-hidden color={palette.accent} />
-          <AppText aria-live="polite" variant="strong" style={styles.progressText}>
+          <AppText accessibilityLiveRegion="polite" variant="strong" style={styles.progressText}>
             Reaching your computer…
           </AppText>
         </View>

@@ -1,3 +1,4 @@
+import type { Scheduler } from '@nearside/link';
 import { useEffect, useState } from 'react';
 import { useServices } from '../../hooks/use-runtime';
 import type { Camera } from '../../platform/camera';
@@ -12,28 +13,40 @@ export interface CameraAccess {
   reportFailure(): void;
 }
 
-async function acquirePermission(camera: Camera): Promise<PermissionStatus> {
+/** A preview that mounts while Android's prompt is closing stays blank. */
+const PROMPT_CLOSE_DELAY_MS = 500;
+
+async function acquirePermission(camera: Camera, scheduler: Scheduler): Promise<PermissionStatus> {
   const status = await camera.getPermission();
-  return status === 'denied' ? camera.requestPermission() : status;
+  if (status !== 'denied') return status;
+  const answer = await camera.requestPermission();
+  await new Promise<void>((resolve) => scheduler.schedule(PROMPT_CLOSE_DELAY_MS, resolve));
+  return answer;
 }
 
 /** Asks for the camera on mount, and checks again when the user returns from Android's settings. */
 export function useCameraAccess(): CameraAccess {
-  const { camera, lifecycle } = useServices();
+  const { camera, lifecycle, scheduler } = useServices();
   const [status, setStatus] = useState<CameraStatus>('checking');
 
   useEffect(() => {
-    const setFailed = () => setStatus('failed');
-    acquirePermission(camera).then(setStatus, setFailed);
+    acquirePermission(camera, scheduler).then(setStatus, () => setStatus('failed'));
+  }, [camera, scheduler]);
+
+  useEffect(() => {
+    // The prompt also pauses the activity, and its answer arrives through `acquirePermission`.
+    if (status === 'checking') return;
     return lifecycle.onForegroundChange((isInForeground) => {
-      if (isInForeground) camera.getPermission().then(setStatus, setFailed);
+      if (isInForeground) camera.getPermission().then(setStatus, () => setStatus('failed'));
     });
-  }, [camera, lifecycle]);
+  }, [camera, lifecycle, status]);
 
   const reportFailure = () => setStatus('failed');
-  return {
-    status,
-    request: () => void acquirePermission(camera).then(setStatus, reportFailure),
-    reportFailure,
-  };
+
+  function request() {
+    setStatus('checking');
+    acquirePermission(camera, scheduler).then(setStatus, reportFailure);
+  }
+
+  return { status, request, reportFailure };
 }

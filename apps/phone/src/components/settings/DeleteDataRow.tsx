@@ -24,7 +24,7 @@ export function DeleteDataRow() {
     await runtime.deleteMyData();
     setFeedbackDraft('');
     close();
-    showToast('Your data is erased from this phone');
+    showToast('Nearside’s data is deleted from this phone');
   });
 
   return (

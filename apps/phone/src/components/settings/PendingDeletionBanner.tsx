@@ -13,7 +13,7 @@ export function PendingDeletionBanner() {
       tone="warning"
       icon="cloud-offline-outline"
       title="Still deleting from the relay"
-      message="This phone is erased. Keep Nearside installed until it is online, and the rest finishes by itself."
+      message="Nearside’s data is gone from this phone. Keep the app installed; the rest finishes by itself once you’re online."
     />
   );
 }

@@ -53,7 +53,7 @@ export function TabBar({
               style={styles.tab}
             >
               <Icon name={isSelected ? selectedIcon : icon} size={22} color={color} />
-              <AppText variant="label" color={color} maxFontSizeMultiplier={1.5}>
+              <AppText variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.5}>
                 {label}
               </AppText>
             </Touchable>
@@ -88,7 +88,7 @@ const useStyles = defineStyles((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    paddingVertical: SPACING.xs,
+    padding: SPACING.xs,
   },
   indicatorSlot: {
     pointerEvents: 'none',

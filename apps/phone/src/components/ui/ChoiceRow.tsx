@@ -1,6 +1,6 @@
 import { useServices } from '../../hooks/use-runtime';
 import { Icon } from './Icon';
-import { RowContent, type RowContentProps } from './Row';
+import { getRowLabel, RowContent, type RowContentProps } from './Row';
 import { Touchable } from './Touchable';
 
 const INDICATORS = {
@@ -34,6 +34,7 @@ export function ChoiceRow({
     <Touchable
       role={role}
       feedback="tint"
+      aria-label={getRowLabel(content)}
       aria-checked={isChecked}
       disabled={isDisabled}
       onPress={choose}

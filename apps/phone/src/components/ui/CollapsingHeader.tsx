@@ -86,8 +86,19 @@ export function HeaderBar({ title, hasBackButton, scrollOffset }: HeaderPartProp
 }
 
 const useStyles = defineStyles((palette) => ({
-  largeTitleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  largeTitle: { flex: 1, minHeight: 48, justifyContent: 'center', transformOrigin: 'left' },
+  largeTitleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
+  largeTitle: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: 48,
+    justifyContent: 'center',
+    transformOrigin: 'left',
+  },
   bar: {
     pointerEvents: 'none',
     position: 'absolute',

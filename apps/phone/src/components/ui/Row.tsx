@@ -18,6 +18,10 @@ export interface RowContentProps {
 
 export const ROW_ICON_SIZE = 38;
 
+export function getRowLabel({ title, subtitle }: RowContentProps): string {
+  return subtitle ? `${title}, ${subtitle}` : title;
+}
+
 /** The layout that every kind of row shares. */
 export function RowContent({
   title,
@@ -31,15 +35,17 @@ export function RowContent({
   return (
     <View style={styles.row}>
       {leading ?? (icon && <IconTile name={icon} tone={tone} size={ROW_ICON_SIZE} />)}
-      <View style={styles.texts}>
-        <AppText variant="strong">{title}</AppText>
-        {subtitle && (
-          <AppText variant="caption" color={subtitleColor}>
-            {subtitle}
-          </AppText>
-        )}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <AppText variant="strong">{title}</AppText>
+          {subtitle && (
+            <AppText variant="caption" color={subtitleColor}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {trailing}
       </View>
-      {trailing}
     </View>
   );
 }
@@ -52,7 +58,7 @@ interface RowProps extends RowContentProps {
 export function Row({ onPress, ...content }: RowProps) {
   if (!onPress) return <RowContent {...content} />;
   return (
-    <Touchable feedback="tint" onPress={() => onPress()}>
+    <Touchable feedback="tint" aria-label={getRowLabel(content)} onPress={() => onPress()}>
       <RowContent
         trailing={<Icon name="chevron-forward" size={18} color="textTertiary" />}
         {...content}
@@ -70,5 +76,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: 11,
   },
-  texts: { flex: 1, gap: 1 },
+  // With large text, a wide trailing control moves below the texts.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: 1 },
 });

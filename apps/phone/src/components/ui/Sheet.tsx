@@ -81,7 +81,7 @@ export function Sheet({ title, message, icon, tone, onClose, actions, children }
             >
               {icon && <IconTile name={icon} tone={tone} size={52} />}
               <View style={styles.texts}>
-                <AppText role="heading" aria-live="polite" variant="heading">
+                <AppText role="heading" accessibilityLiveRegion="polite" variant="heading">
                   {title}
                 </AppText>
                 {message && <AppText color="textSecondary">{message}</AppText>}

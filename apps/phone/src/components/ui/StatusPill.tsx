@@ -16,7 +16,12 @@ export function StatusPill({ label, icon, tone }: StatusPillProps) {
   return (
     <View style={[styles.pill, { backgroundColor }]}>
       <Icon name={icon} size={15} color={foreground} />
-      <AppText aria-live="polite" variant="label" color={foreground} style={styles.label}>
+      <AppText
+        accessibilityLiveRegion="polite"
+        variant="label"
+        color={foreground}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

@@ -53,11 +53,13 @@ export function SwipeRow({ leftAction, rightAction, children }: SwipeRowProps) {
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onUpdate(({ translationX }) => {
+      'worklet';
       const wasArmed = Math.abs(offset.get()) >= ARM_DISTANCE;
       if (!wasArmed && Math.abs(translationX) >= ARM_DISTANCE) scheduleOnRN(playThreshold);
       offset.set(clamp(translationX, -MAX_DISTANCE, MAX_DISTANCE));
     })
     .onEnd(({ translationX }, isCompleted) => {
+      'worklet';
       if (isCompleted && Math.abs(translationX) >= ARM_DISTANCE)
         scheduleOnRN(triggerAction, translationX);
       offset.set(withTiming(0, QUICK_TIMING));

@@ -2,7 +2,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { View } from 'react-native';
 import { useServices } from '../../hooks/use-runtime';
 import { defineStyles, QUICK_TIMING, RADII } from '../../theme';
-import { RowContent, type RowContentProps } from './Row';
+import { getRowLabel, RowContent, type RowContentProps } from './Row';
 import { Touchable } from './Touchable';
 
 const THUMB_TRAVEL = 18;
@@ -26,6 +26,7 @@ export function SwitchRow({ isOn, onChange, isDisabled = false, ...content }: Sw
     <Touchable
       role="switch"
       feedback="tint"
+      aria-label={getRowLabel(content)}
       aria-checked={isOn}
       disabled={isDisabled}
       onPress={toggle}

@@ -58,7 +58,7 @@ export function TextField({ label, error, hint, style, ...inputProps }: TextFiel
         style={[styles.input, isFocused && styles.focused, !!error && styles.invalid, style]}
       />
       {error && (
-        <AppText role="alert" aria-live="polite" variant="caption" color="error">
+        <AppText role="alert" accessibilityLiveRegion="polite" variant="caption" color="error">
           {error}
         </AppText>
       )}

@@ -1,0 +1,93 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { startPairedApp, startUnpairedApp } from '../support/app';
+import { createBackend } from '../support/backend';
+import { pressButton } from '../support/gestures';
+
+const startSettings = (options) => startUnpairedApp({ route: '/unpaired-settings', ...options });
+const startFeedback = (backend) => startUnpairedApp({ route: '/feedback', backend });
+const typeFeedback = (text) =>
+  fireEvent.changeText(screen.getByLabelText('What would make Nearside better?'), text);
+
+it('stores "Local only"', async () => {
+  const { runtime } = await startSettings({ backend: createBackend() });
+
+  fireEvent.press(screen.getByRole('radio', { name: /^Local only/ }));
+
+  await waitFor(() => expect(runtime.settings.store.getState().isRelayAllowed).toBe(false));
+});
+
+it('says what a build without Firebase lacks', async () => {
+  await startSettings();
+
+  expect(screen.getByText(/no Firebase configuration/)).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: /^Allow relay/ })).toBeDisabled();
+});
+
+it('explains how to add the tile where Android has no prompt for it', async () => {
+  await startSettings({ prepare: (phone) => phone.linkService.setAddTileResult('unavailable') });
+
+  await pressButton(/^Add Quick Settings tile/);
+
+  expect(screen.getByText('Add the tile yourself')).toBeOnTheScreen();
+});
+
+it('shows on Welcome that the backend’s part of Delete my data is pending', async () => {
+  await startPairedApp({ route: '/settings', backend: createBackend() });
+
+  await pressButton(/^Delete my data/);
+  await pressButton('Delete');
+
+  expect(await screen.findByText('Still deleting from the relay')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Pair with computer' })).toBeOnTheScreen();
+});
+
+it('turns the relay on from "Why can’t I connect?"', async () => {
+  const { phone, runtime } = await startPairedApp({
+    route: '/connection-help',
+    backend: createBackend(),
+  });
+  await act(() => runtime.settings.update((current) => ({ ...current, isRelayAllowed: false })));
+  act(() => phone.network.setConnection('mobileData'));
+
+  await pressButton('Allow relay');
+
+  expect(runtime.settings.store.getState().isRelayAllowed).toBe(true);
+});
+
+describe('feedback', () => {
+  it('sends the log as it was previewed', async () => {
+    const submitFeedback = jest.fn(async () => {});
+    const { runtime } = await startFeedback(createBackend({ submitFeedback }));
+    const previewedLog = runtime.log.getText();
+    typeFeedback('Pin conversations');
+    fireEvent.press(screen.getByRole('switch', { name: /^Attach log/ }));
+    runtime.log.log('event.afterPreview');
+
+    await pressButton('Send feedback');
+    await pressButton('Send');
+
+    await screen.findByText('Feedback sent. Thank you!');
+    expect(submitFeedback).toHaveBeenCalledWith(
+      expect.objectContaining({ body: 'Pin conversations', logs: previewedLog }),
+    );
+  });
+
+  it('is kept for later while the backend is unreachable', async () => {
+    await startFeedback(createBackend());
+    typeFeedback('Pin conversations');
+
+    await pressButton('Send feedback');
+    await pressButton('Send');
+
+    expect(await screen.findByText(/will be sent once you’re online/)).toBeOnTheScreen();
+  });
+
+  it('cannot be sent with 1,001 characters', async () => {
+    await startFeedback(createBackend());
+
+    typeFeedback('a'.repeat(1001));
+
+    expect(screen.getByText(/^Too long/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Send feedback' })).toBeDisabled();
+  });
+});
