@@ -12,12 +12,12 @@ export type CompanionApi = TRPCClient<AppRouter>;
 export class CompanionUnavailableError extends Error {}
 
 /**
- * Runs `use` with the API of the companion that owns `dataDirectory`. Rejects with a
+ * Runs `operation` with the API of the companion that owns `dataDirectory`. Rejects with a
  * `CompanionUnavailableError` when none answers, and with `outcome_unknown` when it stops meanwhile.
  */
 export async function withCompanion<Result>(
   dataDirectory: string,
-  use: (api: CompanionApi) => Promise<Result>,
+  operation: (api: CompanionApi) => Promise<Result>,
 ): Promise<Result> {
   const unavailableError = new CompanionUnavailableError(
     `no companion answers for ${dataDirectory}`,
@@ -49,7 +49,7 @@ export async function withCompanion<Result>(
   try {
     return await Promise.race([
       closed,
-      use(createTRPCClient<AppRouter>({ links: [wsLink({ client })] })),
+      operation(createTRPCClient<AppRouter>({ links: [wsLink({ client })] })),
     ]);
   } finally {
     clearTimeout(connectTimer);
