@@ -48,7 +48,7 @@ export function MessagesSection({ phone: { smsStore, smsRadio } }: SectionProps)
           body: { label: 'Text', initialValue: 'Just left, see you soon' },
         }}
         submitLabel="Receive a text"
-        onSubmit={smsStore.receiveText}
+        onSubmit={({ from, body }) => smsStore.receiveText({ from, body })}
       />
       <Row>
         <Button label="Receive a picture" onClick={receivePicture} />

@@ -65,14 +65,12 @@ export function createConversationList(
 
     search(query: string): Conversation[] {
       const isMatch = createMatcher(query);
-      return store
-        .getState()
-        .conversations.filter(({ title, snippet, participants }) =>
-          isMatch({
-            texts: [title, snippet],
-            addresses: participants.map(({ address }) => address),
-          }),
-        );
+      return store.getState().conversations.filter(({ title, snippet, participants }) =>
+        isMatch({
+          texts: [title, snippet],
+          addresses: participants.map(({ address }) => address),
+        }),
+      );
     },
 
     async markRead(conversationId: string): Promise<void> {

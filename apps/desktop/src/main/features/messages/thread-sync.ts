@@ -59,19 +59,18 @@ export function syncThreads(peer: Peer): ThreadSync {
     store.setState({ threads });
   }
 
-  async function loadThreads(signal: AbortSignal) {
-    const isUnreported = (id: string) => !reportedIds.has(id);
-    let after: ThreadCursor | null = null;
-    do {
-      const limit: number = after ? MAX_THREAD_PAGE_SIZE : FIRST_PAGE_SIZE;
-      const page = await peer.request(listThreads, { after, limit }, { signal });
-      applyChange(
-        page.threads.filter(({ id }) => isUnreported(id)),
-        [],
-      );
-      const last: Thread | undefined = page.threads.at(-1);
-      after = page.hasMore && last ? { id: last.id, lastAt: last.lastAt } : null;
-    } while (after);
+  const isUnreported = (id: string) => !reportedIds.has(id);
+
+  /** Loads the page after `after`, and every later one. */
+  async function loadThreads(after: ThreadCursor | null, signal: AbortSignal): Promise<void> {
+    const limit = after ? MAX_THREAD_PAGE_SIZE : FIRST_PAGE_SIZE;
+    const { threads, hasMore } = await peer.request(listThreads, { after, limit }, { signal });
+    applyChange(
+      threads.filter(({ id }) => isUnreported(id)),
+      [],
+    );
+    const last = threads.at(-1);
+    if (hasMore && last) return loadThreads({ id: last.id, lastAt: last.lastAt }, signal);
     applyChange([], [...store.getState().threads.keys()].filter(isUnreported));
     store.setState({ isComplete: true });
   }
@@ -87,7 +86,7 @@ export function syncThreads(peer: Peer): ThreadSync {
     const { signal } = controller;
     store.setState({ error: null });
     try {
-      await Promise.all([loadThreads(signal), loadSetup(signal)]);
+      await Promise.all([loadThreads(null, signal), loadSetup(signal)]);
     } catch (error) {
       if (!signal.aborted) store.setState({ error: getErrorCode(error) });
     }

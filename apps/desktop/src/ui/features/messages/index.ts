@@ -12,6 +12,7 @@ export const messagesUi: FeatureUi = {
     label: 'Messages',
     icon: IoChatbubblesOutline,
     order: 10,
+    restoredParams: ['conversation'],
     Badge: UnreadBadge,
     Component: lazy(async () => ({ default: (await import('./MessagesTab')).MessagesTab })),
   },
