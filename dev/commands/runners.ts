@@ -1,7 +1,7 @@
 import { execa } from 'execa';
 import { findEmulatorConfig } from '../devices/emulator-backend';
 import { startEmulators } from '../emulators';
-import { ROOT_DIRECTORY } from '../process';
+import { ROOT_DIRECTORY, waitForShutdown } from '../process';
 
 /** Runs a locally installed tool on this terminal. Returns whether it succeeded. */
 export async function runTool(
@@ -23,8 +23,7 @@ export async function runWithEmulators<Result>(task: () => Promise<Result>): Pro
   if (findEmulatorConfig()) return task();
 
   // The emulators stop on `exit`, which a signal's default action skips.
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'])
-    process.once(signal, () => process.exit(130));
+  void waitForShutdown().then(() => process.exit(130));
   console.log('Starting the Firebase emulators…');
   const emulators = await startEmulators();
   Object.assign(process.env, emulators.environment);

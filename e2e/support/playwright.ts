@@ -60,20 +60,20 @@ async function provideCheckedPage(
   expect(uncaughtErrors).toEqual([]);
 }
 
+function createBuildFixture(target: 'phone' | 'desktop') {
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from it.
+  return async ({}, provide: (directory: string) => Promise<void>) =>
+    provide(await ensureBuild(target));
+}
+
 export const test = base.extend<Options & Fixtures, { desktopBuild: string; phoneBuild: string }>({
   hasBackend: [false, { option: true }],
   hasSampleData: [false, { option: true }],
   phoneOptions: [{}, { option: true }],
   desktopOptions: [{}, { option: true }],
 
-  desktopBuild: [
-    async ({}, provide) => provide(await ensureBuild('desktop')),
-    { scope: 'worker', timeout: BUILD_TIMEOUT_MS },
-  ],
-  phoneBuild: [
-    async ({}, provide) => provide(await ensureBuild('phone')),
-    { scope: 'worker', timeout: BUILD_TIMEOUT_MS },
-  ],
+  desktopBuild: [createBuildFixture('desktop'), { scope: 'worker', timeout: BUILD_TIMEOUT_MS }],
+  phoneBuild: [createBuildFixture('phone'), { scope: 'worker', timeout: BUILD_TIMEOUT_MS }],
 
   async testbed({ hasBackend }, provide) {
     const testbed = await createTestbed({ hasBackend });
