@@ -6,11 +6,13 @@ import { NetworkSection } from './NetworkSection';
 import { PermissionsSection } from './PermissionsSection';
 import { ShadeSection } from './ShadeSection';
 import { MessagesSection } from './MessagesSection';
+import { FilesSection } from './FilesSection';
 
 /** The panel's sections, in the order shown. */
 export const SECTIONS: ComponentType<SectionProps>[] = [
   CameraSection,
   MessagesSection,
+  FilesSection,
   NetworkSection,
   DeviceSection,
   ShadeSection,

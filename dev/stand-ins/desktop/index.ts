@@ -10,6 +10,7 @@ import { createAlertPresenterStandIn } from './alert-presenter';
 import { createLocalNetworkStandIn } from './local-network';
 import { createLoginItemStandIn } from './login-item';
 import { createShellStandIn } from './shell';
+import { createFileClipboardStandIn } from './file-clipboard';
 
 export interface ComputerOptions {
   name?: string;
@@ -46,6 +47,7 @@ export function createSimulatedComputer(
     network: createLocalNetworkStandIn(options.addresses ?? ['127.0.0.1']),
     alertPresenter: createAlertPresenterStandIn(),
     shell: createShellStandIn(),
+    fileClipboard: createFileClipboardStandIn(),
     loginItem: createLoginItemStandIn(),
   } satisfies DesktopServices & Record<string, unknown>;
 }

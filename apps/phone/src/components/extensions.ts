@@ -1,6 +1,9 @@
 import type { Peer } from '@nearside/link';
 import type { FeatureId } from '@nearside/protocol';
 import type { ComponentType } from 'react';
+import { IncomingFileSheet } from './files/IncomingFileSheet';
+import { SendFilesAction } from './files/SendFilesAction';
+import { ShareSheet } from './files/ShareSheet';
 
 export interface QuickActionProps {
   /** The computer that Home shows. */
@@ -16,13 +19,13 @@ export interface DisclosureProps {
 }
 
 /** Mounted above every screen. Each renders a `Sheet` or null. */
-export const ROOT_OVERLAYS: ComponentType[] = [];
+export const ROOT_OVERLAYS: ComponentType[] = [ShareSheet, IncomingFileSheet];
 
 /** Shown on Home above the computer's card. Each renders a `Banner` or null. */
 export const HOME_BANNERS: ComponentType[] = [];
 
 /** Shown on Home below the computer's card. Each renders a `QuickAction` or null. */
-export const QUICK_ACTIONS: ComponentType<QuickActionProps>[] = [];
+export const QUICK_ACTIONS: ComponentType<QuickActionProps>[] = [SendFilesAction];
 
 /** Shown in the Sharing section of Settings. Each renders a `Row` or `SwitchRow`. */
 export const SETTINGS_ROWS: ComponentType[] = [];

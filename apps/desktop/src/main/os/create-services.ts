@@ -15,6 +15,7 @@ import { systemPrograms as programs } from './programs';
 import type { DesktopServices } from './services';
 import { createShell } from './shell';
 import type { AlertPresenter } from './types';
+import { createFileClipboard } from './file-clipboard';
 
 export interface ServiceOptions {
   dataDirectory: string;
@@ -63,6 +64,7 @@ export function createDesktopServices({
     network: createLocalNetwork(lanHost, scheduler, logger),
     alertPresenter: createAlertPresenter(),
     shell: createShell({ platform, environment, dataDirectory, programs }),
+    fileClipboard: createFileClipboard(process),
     loginItem: createLoginItem({
       platform,
       environment,

@@ -1,5 +1,6 @@
 import type { Backend, Logger, Scheduler, SecretStore } from '@nearside/link';
 import type { AlertPresenter, LocalNetwork, LoginItem, Shell } from './types';
+import type { FileClipboard } from './file-clipboard';
 
 /** Everything that the companion takes from the operating system and the hosted services. */
 export interface DesktopServices {
@@ -14,5 +15,6 @@ export interface DesktopServices {
   network: LocalNetwork;
   alertPresenter: AlertPresenter;
   shell: Shell;
+  fileClipboard: FileClipboard;
   loginItem: LoginItem;
 }

@@ -16,6 +16,9 @@ import { createSecretStore } from './secret-store';
 import { createContacts } from './contacts';
 import { createSmsRadio } from './sms-radio';
 import { createSmsStore } from './sms-store';
+import { expoCipher } from './cipher';
+import { createFiles } from './files';
+import { createShareIntake } from './share-intake';
 
 /** Also runs in a headless start, so no factory may need an activity or a permission. */
 export function createAndroidServices(): AppServices {
@@ -32,6 +35,9 @@ export function createAndroidServices(): AppServices {
     lifecycle: createAppLifecycle(),
     linkService: createLinkService(),
     notifier: createNotifier(),
+    cipher: expoCipher,
+    files: createFiles(),
+    shareIntake: createShareIntake(),
     contacts: createContacts(),
     smsStore: createSmsStore(),
     smsRadio: createSmsRadio(),
