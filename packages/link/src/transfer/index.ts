@@ -4,6 +4,7 @@ export type * from './content-types';
 export { getNumberedName, sanitizeFileName } from './file-names';
 export type * from './file-storage';
 export { canRetryJob, isFinalStatus } from './job-record';
+export * from './job-texts';
 export type * from './job-types';
 export { createTransfers } from './transfers';
 export type * from './types';

@@ -1,10 +1,9 @@
+import { SECOND_MS, type ErrorCode } from '@nearside/protocol';
 import {
-  MAX_LAN_FILE_BYTES,
-  MAX_RELAY_FILE_BYTES,
-  SECOND_MS,
-  type ErrorCode,
-} from '@nearside/protocol';
-import type { FinalStatus, TransferKind } from '@nearside/protocol/features/transfer';
+  getSizeRefusal,
+  type FinalStatus,
+  type TransferKind,
+} from '@nearside/protocol/features/transfer';
 import type { Limit } from 'p-limit';
 import type { Peer } from '../peer/types';
 import type { Route } from '../ports/channel';
@@ -56,10 +55,8 @@ export function getRetryDelay(record: JobRecord, error: ErrorCode): number | nul
 
 /** Returns why `files` may not use the current route, or null when they may. */
 export function getRouteRefusal(context: JobContext, files: { size: number }[]): ErrorCode | null {
-  if (files.some(({ size }) => size > MAX_LAN_FILE_BYTES)) return 'file_too_large';
-  if (context.peer.getDataPath()?.route !== 'relay') return null;
-  if (files.some(({ size }) => size > MAX_RELAY_FILE_BYTES)) return 'local_network_required';
-  return context.getRelayRefusal();
+  const route = context.peer.getDataPath()?.route ?? null;
+  return getSizeRefusal(files, route) ?? (route === 'relay' ? context.getRelayRefusal() : null);
 }
 
 /** Returns why a new or retried job fails at once. While merely offline, it waits instead. */

@@ -70,6 +70,8 @@ export interface TransferJobs {
   readonly store: ReadonlyStore<{ jobs: TransferJob[] }>;
   /** Both devices call it for each kind, before the first session. */
   registerKind(kind: TransferKind, handlers: KindHandlers): void;
+  /** Throws the `LinkError` with which a job of this shape would be refused now. */
+  checkSend(kind: TransferKind, batch: { fileCount: number; largestFileBytes: number }): void;
   /** Offers `files` as one job and returns its id. Throws `no_files` or `too_many_files`. */
   send(kind: TransferKind, files: SourceFile[], options?: { isDrag?: boolean }): string;
   /** Asks the other device to send something, and returns the job's id. */

@@ -11,13 +11,13 @@ import { runInBackground } from '../tasks/run-in-background';
 import type { Peer } from '../peer/types';
 import { MAX_CHUNKS_IN_FLIGHT } from './chunks';
 import type { ContentExchange } from './content-types';
-import type { JobContext, JobRunner } from './job-context';
+import { getStartRefusal, type JobContext, type JobRunner } from './job-context';
 import { canRetryJob, isFinalStatus, type JobRecord } from './job-record';
 import { createJobTable } from './job-table';
 import { watchJobTimeouts } from './job-timeouts';
 import type { KindHandlers, TransferJobs } from './job-types';
 import { createReceiver } from './receiver';
-import { createSender } from './sender';
+import { assertFileCount, createSender } from './sender';
 import type { TransferServices } from './types';
 
 const MAX_FINISHED_JOB_COUNT = 500;
@@ -182,6 +182,11 @@ export function createJobs(
     onChange: table.onChange,
     waitForJob: table.waitForJob,
     registerKind,
+    checkSend(kind, { fileCount, largestFileBytes }) {
+      assertFileCount(fileCount);
+      const refusal = getStartRefusal(context, kind, [{ size: largestFileBytes }]);
+      if (refusal) throw new LinkError(refusal);
+    },
     send(kind, files, { isDrag = false } = {}) {
       const id = createUuid();
       sender.send(kind, { id, revision: 0 }, files, isDrag);

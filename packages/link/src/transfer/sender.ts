@@ -19,6 +19,13 @@ export interface Sender extends JobRunner {
   getFileList(kind: TransferKind, key: JobKey): Content;
 }
 
+export function assertFileCount(fileCount: number): void {
+  if (fileCount === 0) throw new LinkError('no_files', 'fileCount is 0');
+  if (fileCount > MAX_JOB_FILE_COUNT) {
+    throw new LinkError('too_many_files', `fileCount ${fileCount} exceeds ${MAX_JOB_FILE_COUNT}`);
+  }
+}
+
 /** Drives outgoing jobs. Each has at most one attempt, which a new session replaces. */
 export function createSender(context: JobContext): Sender {
   const { table, storage, scheduler } = context;
@@ -64,10 +71,7 @@ export function createSender(context: JobContext): Sender {
   }
 
   function send(kind: TransferKind, key: JobKey, sources: SourceFile[], isDrag: boolean) {
-    if (sources.length === 0) throw new LinkError('no_files', 'files is empty');
-    if (sources.length > MAX_JOB_FILE_COUNT) {
-      throw new LinkError('too_many_files', `files has more than ${MAX_JOB_FILE_COUNT} entries`);
-    }
+    assertFileCount(sources.length);
     const record = jobRecordSchema.parse({
       ...key,
       ...summarizeFiles(sources),

@@ -7,7 +7,8 @@ import {
   type MessageRules,
 } from '../definitions';
 import { createBytesSchema } from '../encoding';
-import { KB, MB, MINUTE_MS } from '../limits';
+import type { ErrorCode } from '../errors';
+import { KB, MAX_LAN_FILE_BYTES, MAX_RELAY_FILE_BYTES, MB, MINUTE_MS } from '../limits';
 
 export const CHUNK_BYTES = 512 * KB;
 /** Followed by `<stream id>/<offset>` on the desktop's LAN listener. */
@@ -61,6 +62,16 @@ export const fileEntrySchema = z.object({
 export type FileEntry = z.infer<typeof fileEntrySchema>;
 
 export const fileListSchema = z.array(fileEntrySchema).min(1).max(MAX_JOB_FILE_COUNT);
+
+/** Returns why `files` exceed the size limit of `route`, or null when they fit. */
+export function getSizeRefusal(
+  files: { size: number }[],
+  route: 'lan' | 'relay' | null,
+): ErrorCode | null {
+  if (files.some(({ size }) => size > MAX_LAN_FILE_BYTES)) return 'file_too_large';
+  const needsLan = files.some(({ size }) => size > MAX_RELAY_FILE_BYTES);
+  return needsLan && route === 'relay' ? 'local_network_required' : null;
+}
 
 export const finalStatusSchema = z.enum(['done', 'failed', 'declined', 'expired', 'cancelled']);
 export type FinalStatus = z.infer<typeof finalStatusSchema>;

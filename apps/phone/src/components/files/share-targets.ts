@@ -1,0 +1,5 @@
+import { filesShareTarget } from './send-files';
+import type { ShareTarget } from './share-target';
+
+/** The rows of the share sheet, in the order shown. */
+export const SHARE_TARGETS: ShareTarget[] = [filesShareTarget];

@@ -1,0 +1,145 @@
+import { randomBytes } from 'node:crypto';
+import { rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { MB, MINUTE_MS } from '@nearside/protocol';
+import { describe, expect, test } from 'vitest';
+import { createChunkGate, hashFile, listFiles, startTransferDevices } from '../support/transfers';
+
+const HOLD_OFFSET = 6 * MB;
+const CHUNKS_IN_FLIGHT = 4;
+
+describe.each(['toPhone', 'toPc'] as const)('an interrupted transfer %s', (direction) => {
+  /** Sends a small file and a large one, 10 MB in all, and holds the transfer at 6 MB. */
+  async function startHeldTransfer() {
+    const gate = createChunkGate(HOLD_OFFSET);
+    const devices = await startTransferDevices({ phone: { prepare: gate.install } });
+    const smallPath = await devices.createSource('small.txt', 'small');
+    const path = await devices.createSource('large.bin', 10 * MB - 5);
+    const id = await devices.send(direction, [smallPath, path]);
+    await expect.poll(() => gate.heldCount).toBe(CHUNKS_IN_FLIGHT);
+    const output = devices.getOutputDirectory(direction);
+    const listReceivedFiles = async () => [
+      ...(await listFiles(output)),
+      ...(await listFiles(join(devices.phone.directory, 'staging'))),
+    ];
+
+    async function expectCompleteFiles() {
+      await devices.waitForJobs(id, { status: 'done' });
+      expect(await hashFile(join(output, 'large.bin'))).toBe(await hashFile(path));
+      await expect.poll(listReceivedFiles).toEqual(['large.bin', 'small.txt']);
+    }
+
+    async function expectResumedAtHoldOffset() {
+      await expectCompleteFiles();
+      expect(Math.min(...gate.offsets)).toBe(HOLD_OFFSET);
+    }
+
+    async function disconnect() {
+      devices.phone.network.setConnection('none');
+      await devices.waitForRoute(null);
+      gate.release();
+    }
+
+    return {
+      ...devices,
+      gate,
+      id,
+      path,
+      disconnect,
+      listReceivedFiles,
+      expectCompleteFiles,
+      expectResumedAtHoldOffset,
+    };
+  }
+
+  const listPartialFiles = (paths: string[]) => paths.filter((path) => path !== 'small.txt');
+
+  test('resumes at the acknowledged offset after the link is cut', async () => {
+    const { phone, disconnect, expectResumedAtHoldOffset } = await startHeldTransfer();
+    await disconnect();
+    phone.network.setConnection('sameNetwork');
+    await expectResumedAtHoldOffset();
+  });
+
+  test('resumes after the phone restarts', async () => {
+    const { phone, disconnect, expectResumedAtHoldOffset } = await startHeldTransfer();
+    await disconnect();
+    await phone.restart();
+    phone.network.setConnection('sameNetwork');
+    await expectResumedAtHoldOffset();
+  });
+
+  test('resumes after the companion restarts', async () => {
+    const { phone, desktop, gate, expectResumedAtHoldOffset } = await startHeldTransfer();
+    await desktop.restart();
+    gate.release();
+    await phone.runtime.link.reconnect();
+    await expectResumedAtHoldOffset();
+  });
+
+  test('resumes after a pause', async () => {
+    const { phone, gate, id, waitForJobs, expectResumedAtHoldOffset } = await startHeldTransfer();
+    phone.runtime.pause.setPaused(true);
+    await waitForJobs(id, { status: 'queued', error: 'paused' });
+    gate.release();
+    phone.runtime.pause.setPaused(false);
+    await expectResumedAtHoldOffset();
+  });
+
+  test('fails on both devices after 10 minutes apart, and leaves no partial file', async () => {
+    const { clock, id, disconnect, waitForJobs, listReceivedFiles } = await startHeldTransfer();
+    await disconnect();
+    await clock.advance(10 * MINUTE_MS);
+    await waitForJobs(id, { status: 'failed', error: 'transfer_stalled' });
+    await expect.poll(async () => listPartialFiles(await listReceivedFiles())).toEqual([]);
+  });
+
+  test('fails when the source changed meanwhile, and a retry sends the new bytes', async () => {
+    const { phone, desktop, pairingId, id, path, disconnect, waitForJobs, expectCompleteFiles } =
+      await startHeldTransfer();
+    await disconnect();
+    await writeFile(path, randomBytes(10 * MB - 5));
+    phone.network.setConnection('sameNetwork');
+    await waitForJobs(id, { status: 'failed', error: 'source_changed' });
+    await desktop.api.files.retry({ pairingId, id });
+    await expectCompleteFiles();
+  });
+
+  test('leaves no partial file when the source vanishes', async () => {
+    const { gate, id, path, waitForJobs, listReceivedFiles } = await startHeldTransfer();
+    await rm(path);
+    gate.release();
+    await waitForJobs(id, { status: 'failed', error: 'source_missing' });
+    await expect.poll(async () => listPartialFiles(await listReceivedFiles())).toEqual([]);
+  });
+
+  test('leaves no partial file when it is cancelled', async () => {
+    const { id, getPhoneJobs, waitForJobs, listReceivedFiles } = await startHeldTransfer();
+    getPhoneJobs().cancel(id);
+    await waitForJobs(id, { status: 'cancelled' });
+    await expect.poll(async () => listPartialFiles(await listReceivedFiles())).toEqual([]);
+  });
+
+  test('learns of a cancellation that happened while offline', async () => {
+    const { phone, desktop, pairingId, clock, id, disconnect, waitForRoute, waitForJobs } =
+      await startHeldTransfer();
+    await disconnect();
+    await desktop.api.files.cancel({ pairingId, id });
+    phone.network.setConnection('sameNetwork');
+    await waitForRoute('lan');
+    await clock.advance(MINUTE_MS / 6);
+    await waitForJobs(id, { status: 'cancelled' });
+  });
+
+  test('fails when Files is turned off', async () => {
+    const { phone, pairingId, id, waitForJobs } = await startHeldTransfer();
+    await phone.runtime.toggles.setEnabled(pairingId, 'files', false);
+    await waitForJobs(id, { status: 'failed', error: 'feature_disabled' });
+  });
+
+  test('leaves no partial file when the devices are unpaired', async () => {
+    const { phone, pairingId, listReceivedFiles } = await startHeldTransfer();
+    await phone.runtime.link.unpair(pairingId);
+    await expect.poll(async () => listPartialFiles(await listReceivedFiles())).toEqual([]);
+  });
+});

@@ -1,0 +1,99 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
+import { dirname, join, relative } from 'node:path';
+import { expect } from 'vitest';
+import { startPairedDevices, type DevicesOptions } from './devices';
+
+export const hashFile = async (path: string) =>
+  createHash('sha256')
+    .update(await readFile(path))
+    .digest('hex');
+
+/** Lists the files below `directory`, including hidden ones, as sorted relative paths. */
+export async function listFiles(directory: string): Promise<string[]> {
+  if (!existsSync(directory)) return [];
+  const entries = await readdir(directory, { recursive: true, withFileTypes: true });
+  const files = entries.filter((entry) => entry.isFile());
+  return files.map((entry) => relative(directory, join(entry.parentPath, entry.name))).sort();
+}
+
+export type Direction = 'toPhone' | 'toPc';
+
+/** Starts paired devices, with helpers that work in either direction. */
+export async function startTransferDevices(
+  options: DevicesOptions & { isAccepting?: boolean } = {},
+) {
+  const devices = await startPairedDevices(options);
+  const { phone, desktop, pairingId } = devices;
+  const getPhoneJobs = () => phone.runtime.features.files.getJobs(pairingId);
+  const getOffers = () => phone.runtime.features.files.offers.getState().offers;
+  if (options.isAccepting ?? true)
+    phone.runtime.features.files.offers.subscribe(() => getOffers()[0]?.accept());
+
+  const getJobs = async (id: string) => ({
+    onPhone: getPhoneJobs()
+      .store.getState()
+      .jobs.find((job) => job.id === id),
+    onDesktop: (await desktop.api.files.list({ pairingId })).find((job) => job.id === id),
+  });
+
+  return {
+    ...devices,
+    getPhoneJobs,
+    getOffers,
+    getJobs,
+    getOutputDirectory: (direction: Direction) =>
+      direction === 'toPc'
+        ? desktop.services.defaultDownloadDirectory
+        : join(phone.directory, 'Download'),
+
+    /** Creates a file outside both devices' directories. A number stands for that many random bytes. */
+    async createSource(path: string, content: string | Uint8Array | number): Promise<string> {
+      const absolutePath = join(devices.directory, 'sources', path);
+      await mkdir(dirname(absolutePath), { recursive: true });
+      await writeFile(absolutePath, typeof content === 'number' ? randomBytes(content) : content);
+      return absolutePath;
+    },
+
+    send: (direction: Direction, paths: string[]) =>
+      direction === 'toPc'
+        ? phone.runtime.features.files.sendFiles(pairingId, paths)
+        : desktop.api.files.sendPaths({ pairingId, paths }),
+
+    /** Waits until the job matches `expected` on both devices. */
+    waitForJobs: (id: string, expected: object) =>
+      expect
+        .poll(() => getJobs(id), { timeout: 30_000, interval: 20 })
+        .toMatchObject({ onPhone: expected, onDesktop: expected }),
+  };
+}
+
+/** Records the phone's chunk requests, and holds those from `holdOffset` on until `release`. */
+export function createChunkGate(holdOffset: number) {
+  const gate = { offsets: [] as number[], heldCount: 0, isOpen: false, release, install };
+  const resumers: (() => void)[] = [];
+
+  function release() {
+    gate.isOpen = true;
+    gate.offsets.length = 0;
+    resumers.splice(0).forEach((resume) => resume());
+  }
+
+  function install({ lan }) {
+    const { post } = lan;
+    lan.post = async (request) => {
+      const offset = Number(/\/chunks\/\w+\/(\d+)$/.exec(request.url)?.[1] ?? -1);
+      if (offset >= holdOffset && !gate.isOpen) {
+        gate.heldCount++;
+        await new Promise<void>((resolve) => {
+          resumers.push(resolve);
+          request.signal.addEventListener('abort', () => resolve());
+        });
+      }
+      if (offset >= 0) gate.offsets.push(offset);
+      return post(request);
+    };
+  }
+  return gate;
+}
