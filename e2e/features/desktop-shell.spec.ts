@@ -73,6 +73,21 @@ test.describe('with a paired phone', () => {
     await expectNoAxeViolations(desktopPage);
   });
 
+  test('names the permission that a tab needs', async ({ desktopPage, nodePhone }) => {
+    nodePhone.permissions.setStatus('sms', 'denied');
+    await nodePhone.runtime.permissions.refresh();
+    await desktopPage.getByRole('link', { name: 'Messages' }).click();
+
+    await expect(desktopPage.getByRole('main')).toContainText('allow SMS');
+  });
+
+  test('says how to resume a paused phone', async ({ desktopPage, nodePhone }) => {
+    nodePhone.runtime.pause.setPaused(true);
+    await desktopPage.getByRole('link', { name: 'Messages' }).click();
+
+    await expect(desktopPage.getByRole('main')).toContainText('Tap Resume');
+  });
+
   test('switches between phones by keyboard', async ({ desktopPage, desktop, testbed }) => {
     const pairingId = await testbed.pair(await testbed.addPhone(), desktop);
     await desktop.api.phones.rename({ pairingId, name: 'Work phone' });

@@ -76,3 +76,20 @@ test('offline', async ({
   await helpButton.click();
   await captureBothWidths(desktopPage, 'connection-help');
 });
+
+test('refusals', async ({ pairNodePhone, openDesktop, desktopPage, nodePhone }) => {
+  const pairingId = await pairNodePhone();
+  const { pause, permissions, toggles } = nodePhone.runtime;
+  await openDesktop('/messages');
+
+  pause.setPaused(true);
+  await captureDesktop(desktopPage, 'shell-paused');
+  pause.setPaused(false);
+
+  nodePhone.permissions.setStatus('sms', 'denied');
+  await permissions.refresh();
+  await captureDesktop(desktopPage, 'shell-permission-needed');
+
+  await toggles.setEnabled(pairingId, 'messages', false);
+  await captureDesktop(desktopPage, 'shell-turned-off');
+});

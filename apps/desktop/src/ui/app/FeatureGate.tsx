@@ -1,5 +1,6 @@
 import type { FeatureId } from '@nearside/protocol';
 import type { ReactNode } from 'react';
+import { IoCloudOffline, IoPauseCircle } from 'react-icons/io5';
 import { Banner, Button, EmptyState } from '../components';
 import { openDialog } from './dialogs';
 import styles from './FeatureGate.module.css';
@@ -34,13 +35,7 @@ export function FeatureGate({
   const refusal = getRefusal(phone, feature, requirements);
   const text = refusal && describeRefusal(refusal, phone, feature, requirements);
   const hasBanner = isUsableOffline && (refusal === 'offline' || refusal === 'paused');
-  // In the sidebar, the phone card above already has this button.
-  const helpButton = !isCompact &&
-    (refusal === 'offline' || refusal === 'local_network_required') && (
-      <Button size={hasBanner ? 'small' : 'medium'} onClick={() => openDialog('connectionHelp')}>
-        Why can’t I connect?
-      </Button>
-    );
+  const hasHelp = !isCompact && (refusal === 'offline' || refusal === 'local_network_required');
 
   if (text && !hasBanner) {
     return (
@@ -50,14 +45,21 @@ export function FeatureGate({
         description={text.fix}
         isCompact={isCompact}
       >
-        {helpButton}
+        {hasHelp && (
+          <Button onClick={() => openDialog('connectionHelp')}>Why can’t I connect?</Button>
+        )}
       </EmptyState>
     );
   }
   return (
     <>
       {text && (
-        <Banner tone={text.tone} title={text.title} action={helpButton} className={styles.banner}>
+        <Banner
+          tone={text.tone}
+          icon={refusal === 'offline' ? IoCloudOffline : IoPauseCircle}
+          title={text.title}
+          className={styles.banner}
+        >
           {(refusal === 'offline' && offlineNote) || text.fix}
         </Banner>
       )}

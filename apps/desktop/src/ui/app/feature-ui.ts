@@ -16,6 +16,8 @@ export interface FeatureTab {
   order: number;
   /** Create it with `lazy`. It renders in a full-height flex column. */
   Component: ComponentType<PhoneProps>;
+  /** Route parameters that the tab gets back when the user returns to it. */
+  restoredParams?: string[];
   /** Rendered after the label, usually a `CountBadge`. */
   Badge?: ComponentType<PhoneProps>;
 }

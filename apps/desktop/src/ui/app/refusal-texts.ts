@@ -1,20 +1,8 @@
-import { FEATURE_TEXTS } from '@nearside/design';
-import type { FeatureId, PermissionId } from '@nearside/protocol';
+import { FEATURE_TEXTS, PERMISSION_NAMES } from '@nearside/design';
+import type { FeatureId } from '@nearside/protocol';
 import type { PhoneSummary } from '../api';
 import type { IllustrationName, Tone } from '../components';
 import { listMissingPermissions, type FeatureRequirements, type Refusal } from './phones';
-
-const PERMISSION_NAMES: Record<PermissionId, string> = {
-  sms: 'SMS',
-  phone: 'Phone',
-  contacts: 'Contacts',
-  notificationAccess: 'Notification access',
-  photos: 'Photos',
-  bluetooth: 'Nearby devices',
-  accessibility: 'Accessibility',
-  postNotifications: 'Show notifications',
-  background: 'Run in the background',
-};
 
 export interface RefusalText {
   illustration: IllustrationName;

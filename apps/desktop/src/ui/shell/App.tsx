@@ -5,11 +5,14 @@ import { BarePage } from './BarePage';
 import { MainWindow } from './MainWindow';
 import { StandaloneWindow } from './StandaloneWindow';
 import { useCompanionState } from './use-companion-state';
+import { useRequestedNavigation } from './use-requested-navigation';
 
 export function App() {
+  const isStandalone = useRoute((route) => route.page.startsWith(WINDOW_PAGE_PREFIX));
+  // First, so that the companion knows of this window before the window shows anything.
+  useRequestedNavigation({ isEnabled: !isStandalone });
   const isLoaded = useCompanionState();
   const connection = useCompanionConnection();
-  const isStandalone = useRoute((route) => route.page.startsWith(WINDOW_PAGE_PREFIX));
 
   if (connection === 'closed') {
     return (

@@ -4,7 +4,7 @@
   flex-direction: column;
   min-height: 0;
   background: radial-gradient(
-    60% 75% at 72% 50%,
+    60% 75% at 55% 50%,
     color-mix(in srgb, var(--color-accent) 11%, transparent),
     transparent
   );

@@ -8,7 +8,6 @@ import { BarePage } from './BarePage';
 import { PageBoundary } from './Boundary';
 import { FeatureSlot } from './FeatureSlot';
 import { Shell } from './Shell';
-import { useRequestedNavigation } from './use-requested-navigation';
 
 const PairingPage = lazy(async () => ({
   default: (await import('../pairing/PairingPage')).PairingPage,
@@ -22,7 +21,6 @@ function cancelPairing() {
 export function MainWindow() {
   const page = useRoute((route) => route.page);
   const phone = useSelectedPhone();
-  useRequestedNavigation();
 
   if (!phone && page === 'settings') {
     return (

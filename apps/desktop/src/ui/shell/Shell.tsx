@@ -27,6 +27,7 @@ import {
 } from './registry';
 import styles from './Shell.module.css';
 import { ShortcutsDialog } from './ShortcutsDialog';
+import { useTabHistory } from './tab-history';
 import { TopBar } from './TopBar';
 
 function CommandShortcut({ command, pairingId }: PhoneProps & { command: Command }) {
@@ -40,6 +41,7 @@ export function Shell({ phone }: { phone: PhoneSummary }) {
   const dialog = useOpenDialog();
   const mainRef = useRef<HTMLElement>(null);
   const tab = page === 'settings' ? undefined : (TABS.find(({ id }) => id === page) ?? TABS[0]);
+  useTabHistory(pairingId, tab);
   useShortcut(SEARCH_SHORTCUT, () => openDialog('search'));
 
   return (

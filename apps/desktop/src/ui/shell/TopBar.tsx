@@ -1,16 +1,22 @@
 import type { ComponentProps } from 'react';
 import { IoSearch, IoSettingsOutline } from 'react-icons/io5';
-import { formatPath, navigate, openDialog, type PhoneProps } from '../app';
+import { formatPath, openDialog, type PhoneProps } from '../app';
 import { formatShortcut, KeyHint } from '../components';
 import { SlotBoundary } from './Boundary';
 import { SEARCH_SHORTCUT, SETTINGS_SHORTCUT, TABS } from './registry';
+import { openTab } from './tab-history';
 import styles from './TopBar.module.css';
+
+interface TopBarProps extends PhoneProps {
+  currentPage: string;
+}
 
 function PageLink({
   page,
+  pairingId,
   currentPage,
   ...props
-}: ComponentProps<'a'> & { page: string; currentPage: string }) {
+}: TopBarProps & ComponentProps<'a'> & { page: string }) {
   return (
     <a
       href={formatPath(page)}
@@ -18,14 +24,14 @@ function PageLink({
       draggable={false}
       onClick={(event) => {
         event.preventDefault();
-        navigate(page);
+        openTab(pairingId, page);
       }}
       {...props}
     />
   );
 }
 
-export function TopBar({ pairingId, currentPage }: PhoneProps & { currentPage: string }) {
+export function TopBar({ pairingId, currentPage }: TopBarProps) {
   return (
     <header className={styles.bar}>
       <nav aria-label="Tabs" className={styles.tabs}>
@@ -33,6 +39,7 @@ export function TopBar({ pairingId, currentPage }: PhoneProps & { currentPage: s
           <PageLink
             key={id}
             page={id}
+            pairingId={pairingId}
             currentPage={currentPage}
             title={`${label} (${formatShortcut(shortcut)})`}
             className={styles.tab}
@@ -62,6 +69,7 @@ export function TopBar({ pairingId, currentPage }: PhoneProps & { currentPage: s
       </button>
       <PageLink
         page="settings"
+        pairingId={pairingId}
         currentPage={currentPage}
         aria-label="Settings"
         title={`Settings (${formatShortcut(SETTINGS_SHORTCUT)})`}

@@ -7,9 +7,10 @@ import {
   IoSettingsOutline,
 } from 'react-icons/io5';
 import { api } from '../api';
-import { navigate, openDialog, showErrorToast, type Command } from '../app';
+import { navigate, openDialog, showErrorToast, type Command, type PhoneProps } from '../app';
 import { FEATURE_UIS } from '../features';
 import { confirmQuit } from '../settings/actions';
+import { openTab } from './tab-history';
 
 const compareOrder = (first: { order: number }, second: { order: number }) =>
   first.order - second.order;
@@ -34,7 +35,7 @@ export const PAGE_COMMANDS: Command[] = [
     label,
     icon,
     shortcut,
-    run: () => navigate(id),
+    run: ({ pairingId }: PhoneProps) => openTab(pairingId, id),
   })),
   {
     label: 'Settings',
