@@ -1,4 +1,4 @@
-import type { FeatureId } from '@nearside/protocol';
+import type { FeatureId, PermissionId } from '@nearside/protocol';
 
 export const PRODUCT_NAME = 'Nearside';
 export const TAGLINE = 'Your phone, on your computer.';
@@ -16,6 +16,18 @@ export const FEATURE_TEXTS: Record<FeatureId, { name: string; description: strin
   media: { name: 'Media', description: 'Control what is playing' },
   ring: { name: 'Find phone', description: 'Ring it from the computer' },
   links: { name: 'Links', description: 'Send web pages both ways' },
+};
+
+export const PERMISSION_NAMES: Record<PermissionId, string> = {
+  sms: 'SMS',
+  phone: 'Phone',
+  contacts: 'Contacts',
+  notificationAccess: 'Notification access',
+  photos: 'Photos and media',
+  bluetooth: 'Nearby devices',
+  accessibility: 'Accessibility',
+  postNotifications: 'Show notifications',
+  background: 'Run in background',
 };
 
 export type ConnectionStatus = 'lan' | 'relay' | 'offline' | 'paused';

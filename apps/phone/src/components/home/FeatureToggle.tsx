@@ -1,4 +1,4 @@
-import { FEATURE_TEXTS } from '@nearside/design';
+import { FEATURE_TEXTS, PERMISSION_NAMES } from '@nearside/design';
 import type { Peer } from '@nearside/link';
 import { FEATURES, type FeatureId, type PermissionId } from '@nearside/protocol';
 import { useState } from 'react';
@@ -11,7 +11,6 @@ import { useIsModelSupported } from '../../hooks/use-settings';
 import { SPACING } from '../../theme';
 import { TOGGLE_DISCLOSURES } from '../extensions';
 import { GrantButton } from '../permissions/GrantButton';
-import { PERMISSION_TEXTS } from '../permissions/permission-texts';
 import { AppText, ROW_ICON_SIZE, SwitchRow } from '../ui';
 import { FEATURE_ICONS } from './feature-icons';
 
@@ -90,7 +89,7 @@ function PermissionFix({ permission }: { permission: PermissionId }) {
       <AppText variant="caption" color="warning" style={styles.reason}>
         {isUnavailable
           ? 'Unavailable on this phone'
-          : `Needs permission: ${PERMISSION_TEXTS[permission].name}`}
+          : `Needs permission: ${PERMISSION_NAMES[permission]}`}
       </AppText>
       {!isUnavailable && <GrantButton permission={permission} />}
     </View>
@@ -100,12 +99,13 @@ function PermissionFix({ permission }: { permission: PermissionId }) {
 const styles = StyleSheet.create({
   fix: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.md,
+    columnGap: SPACING.md,
     marginTop: -SPACING.sm,
     paddingLeft: SPACING.lg + ROW_ICON_SIZE + SPACING.md,
     paddingRight: SPACING.lg,
     paddingBottom: SPACING.xs,
   },
-  reason: { flex: 1 },
+  reason: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 });

@@ -1,10 +1,10 @@
+import { PERMISSION_NAMES } from '@nearside/design';
 import type { PermissionId } from '@nearside/protocol';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useAction } from '../../hooks/use-action';
 import { useRuntime } from '../../hooks/use-runtime';
 import { BulletList, Button, Sheet } from '../ui';
-import { PERMISSION_TEXTS } from './permission-texts';
 
 const ACCESSIBILITY_DISCLOSURE = [
   {
@@ -43,7 +43,7 @@ export function GrantButton({ permission }: { permission: PermissionId }) {
         variant="tonal"
         isCompact
         label={label}
-        accessibleName={`${label} ${PERMISSION_TEXTS[permission].name}`}
+        accessibleName={`${label} ${PERMISSION_NAMES[permission]}`}
         isLoading={grant.isPending}
         onPress={permission === 'accessibility' ? () => setIsDisclosureOpen(true) : grant.run}
       />

@@ -1,4 +1,4 @@
-import { FEATURE_TEXTS } from '@nearside/design';
+import { FEATURE_TEXTS, PERMISSION_NAMES } from '@nearside/design';
 import {
   FEATURE_IDS,
   FEATURES,
@@ -67,11 +67,11 @@ export function PermissionChecklist() {
 
 function PermissionRow({ permission }: { permission: PermissionId }) {
   const status = useStore(useRuntime().permissions.store, (statuses) => statuses[permission]);
-  const { name, benefit, icon } = PERMISSION_TEXTS[permission];
+  const { benefit, icon } = PERMISSION_TEXTS[permission];
   return (
     <Row
       icon={icon}
-      title={name}
+      title={PERMISSION_NAMES[permission]}
       subtitle={benefit}
       trailing={<GrantButton permission={permission} />}
       {...STATUS_CONTENT[status]}
