@@ -8,6 +8,7 @@ import { browserLanClient } from './server-client';
 import { webImageCodec } from '../stand-ins/images/web-image-codec';
 import { createMemoryDisk } from '../stand-ins/files/memory-disk';
 import { webCipher } from '../stand-ins/files/web-cipher';
+import { createWebSceneEncoder } from '../stand-ins/video/web-scene-encoder';
 
 export type BrowserEnvironment = Awaited<ReturnType<typeof createBrowserEnvironment>>;
 
@@ -23,5 +24,6 @@ export async function createBrowserEnvironment({ firebase }: PreviewConfig) {
     disk: createMemoryDisk(),
     lan: browserLanClient,
     imageCodec: webImageCodec,
+    createSceneEncoder: createWebSceneEncoder,
   } satisfies PhoneEnvironment;
 }

@@ -1,9 +1,11 @@
 import type { SimulatedPhone } from '../stand-ins/phone';
 import { loadSampleContacts } from './contacts';
 import { loadSampleMessages } from './messages';
+import { loadSampleApps } from './apps';
 
 /** Each loader fills one stand-in with fictional content. It runs in Node and in the browser. */
 const SAMPLE_DATA_LOADERS: ((phone: SimulatedPhone) => void | Promise<void>)[] = [
+  loadSampleApps,
   loadSampleContacts,
   loadSampleMessages,
 ];

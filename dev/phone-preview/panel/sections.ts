@@ -7,12 +7,14 @@ import { PermissionsSection } from './PermissionsSection';
 import { ShadeSection } from './ShadeSection';
 import { MessagesSection } from './MessagesSection';
 import { FilesSection } from './FilesSection';
+import { ScreenSection } from './ScreenSection';
 
 /** The panel's sections, in the order shown. */
 export const SECTIONS: ComponentType<SectionProps>[] = [
   CameraSection,
   MessagesSection,
   FilesSection,
+  ScreenSection,
   NetworkSection,
   DeviceSection,
   ShadeSection,

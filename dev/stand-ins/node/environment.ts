@@ -9,6 +9,7 @@ import { nodeLanClient } from './lan-client';
 import { nodeImageCodec } from '../images/node-image-codec';
 import { nodeCipher } from '@nearside/desktop/src/main/transfers/node-cipher';
 import { createNodeDisk } from '../files/node-disk';
+import { createFfmpegSceneEncoder } from '../video/ffmpeg-scene-encoder';
 
 export interface NodeEnvironmentOptions {
   /** Holds everything that the phone stores. */
@@ -29,5 +30,6 @@ export function createNodeEnvironment({ directory, clock, createBackend }: NodeE
     cipher: nodeCipher,
     disk: createNodeDisk(directory),
     imageCodec: nodeImageCodec,
+    createSceneEncoder: createFfmpegSceneEncoder,
   } satisfies PhoneEnvironment;
 }

@@ -4,6 +4,7 @@ import type { BackendFactory } from '../backend-factory';
 import type { ImageCodec } from '../images/raster';
 import type { Cipher } from '@nearside/link/transfer';
 import type { PhoneDisk } from '../files/disk';
+import type { SceneEncoderFactory } from '../video/scene-encoder';
 
 export type StateStorage = Pick<Storage, 'getItem' | 'setItem' | 'removeItem'>;
 
@@ -15,6 +16,7 @@ export interface PhoneEnvironment {
   cipher: Cipher;
   disk: PhoneDisk;
   imageCodec: ImageCodec;
+  createSceneEncoder: SceneEncoderFactory;
   /** Real sockets. The network stand-in decides whether traffic reaches them. */
   lan: LanClient;
   /** Null without the emulators. */

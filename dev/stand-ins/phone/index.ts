@@ -13,6 +13,7 @@ import { createContactsStandIn } from './contacts';
 import { createSmsStandIns } from './sms';
 import { createFilesStandIn } from '../files/files';
 import { createShareIntakeStandIn } from '../files/share-intake';
+import { createScreenStandIns } from './screen';
 
 export type SimulatedPhone = ReturnType<typeof createSimulatedPhone>;
 
@@ -38,5 +39,6 @@ export function createSimulatedPhone(environment: PhoneEnvironment, options: Pho
     shareIntake: createShareIntakeStandIn(),
     contacts: createContactsStandIn(context),
     ...createSmsStandIns(context),
+    ...createScreenStandIns(context),
   } satisfies PhoneServices & Record<string, unknown>;
 }

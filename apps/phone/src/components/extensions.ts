@@ -4,6 +4,9 @@ import type { ComponentType } from 'react';
 import { IncomingFileSheet } from './files/IncomingFileSheet';
 import { SendFilesAction } from './files/SendFilesAction';
 import { ShareSheet } from './files/ShareSheet';
+import { ScreenConsentSheet } from './screen/ScreenConsentSheet';
+import { AppsDisclosure, ScreenDisclosure } from './screen/ScreenDisclosures';
+import { SharingBanner } from './screen/SharingBanner';
 
 export interface QuickActionProps {
   /** The computer that Home shows. */
@@ -19,10 +22,10 @@ export interface DisclosureProps {
 }
 
 /** Mounted above every screen. Each renders a `Sheet` or null. */
-export const ROOT_OVERLAYS: ComponentType[] = [ShareSheet, IncomingFileSheet];
+export const ROOT_OVERLAYS: ComponentType[] = [ScreenConsentSheet, ShareSheet, IncomingFileSheet];
 
 /** Shown on Home above the computer's card. Each renders a `Banner` or null. */
-export const HOME_BANNERS: ComponentType[] = [];
+export const HOME_BANNERS: ComponentType[] = [SharingBanner];
 
 /** Shown on Home below the computer's card. Each renders a `QuickAction` or null. */
 export const QUICK_ACTIONS: ComponentType<QuickActionProps>[] = [SendFilesAction];
@@ -31,4 +34,7 @@ export const QUICK_ACTIONS: ComponentType<QuickActionProps>[] = [SendFilesAction
 export const SETTINGS_ROWS: ComponentType[] = [];
 
 /** The `Sheet` that the user must accept before a feature's toggle turns on. */
-export const TOGGLE_DISCLOSURES: Partial<Record<FeatureId, ComponentType<DisclosureProps>>> = {};
+export const TOGGLE_DISCLOSURES: Partial<Record<FeatureId, ComponentType<DisclosureProps>>> = {
+  apps: AppsDisclosure,
+  screen: ScreenDisclosure,
+};

@@ -2,12 +2,17 @@ import type { FeatureContext } from '../runtime/context';
 import { createContactsFeature } from './contacts';
 import { createMessagesFeature } from './messages';
 import { createFilesFeature } from './files';
+import { createAppsFeature } from './apps';
+import { createScreenFeature } from './screen';
 
 /** Creates every feature. Screens reach the results as `runtime.features`. */
 export async function createFeatures(context: FeatureContext) {
   const contacts = createContactsFeature(context);
   await createMessagesFeature(context, contacts);
+  const screen = createScreenFeature(context);
+  createAppsFeature(context, screen);
   return {
+    screen,
     files: createFilesFeature(context),
   };
 }

@@ -11,6 +11,9 @@ import type { SmsRadio, SmsStore } from './sms';
 import type { Cipher } from '@nearside/link/transfer';
 import type { Files } from './files';
 import type { ShareIntake } from './share-intake';
+import type { Accessibility } from './accessibility';
+import type { Apps } from './apps';
+import type { ScreenCapture } from './screen-capture';
 
 /** Everything that the runtime needs from the device. The entry point supplies it. */
 export interface PhoneServices {
@@ -27,6 +30,9 @@ export interface PhoneServices {
   lifecycle: AppLifecycle;
   linkService: LinkService;
   notifier: Notifier;
+  accessibility: Accessibility;
+  apps: Apps;
+  screenCapture: ScreenCapture;
   cipher: Cipher;
   files: Files;
   shareIntake: ShareIntake;

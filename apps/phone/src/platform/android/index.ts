@@ -19,6 +19,9 @@ import { createSmsStore } from './sms-store';
 import { expoCipher } from './cipher';
 import { createFiles } from './files';
 import { createShareIntake } from './share-intake';
+import { createAccessibility } from './accessibility';
+import { createApps } from './apps';
+import { createScreenCapture } from './screen-capture';
 
 /** Also runs in a headless start, so no factory may need an activity or a permission. */
 export function createAndroidServices(): AppServices {
@@ -43,5 +46,8 @@ export function createAndroidServices(): AppServices {
     smsRadio: createSmsRadio(),
     camera: createCamera(),
     haptics: createHaptics(),
+    accessibility: createAccessibility(),
+    apps: createApps(),
+    screenCapture: createScreenCapture(),
   };
 }
