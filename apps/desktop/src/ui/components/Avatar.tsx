@@ -1,7 +1,8 @@
 import { getAvatarColors, getInitials } from '@nearside/design';
-import { useState, type CSSProperties } from 'react';
+import type { CSSProperties } from 'react';
 import type { IconType } from 'react-icons';
 import { IoPerson } from 'react-icons/io5';
+import { create } from 'zustand';
 import { useColorScheme } from '../theme/theme';
 import styles from './Avatar.module.css';
 
@@ -16,9 +17,16 @@ interface AvatarProps {
   shape?: 'circle' | 'square';
 }
 
+const useFailedUrls = create<Record<string, true>>(() => ({}));
+
+/** Loads every image that failed again, as after the phone reconnects. */
+export function retryAvatarImages() {
+  useFailedUrls.setState({}, true);
+}
+
 /** Decorative: show the name beside it. */
 export function Avatar({ name, imageUrl, icon, size = 40, shape = 'circle' }: AvatarProps) {
-  const [failedUrl, setFailedUrl] = useState<string | null>(null);
+  const hasFailed = useFailedUrls((failedUrls) => failedUrls[imageUrl ?? '']);
   const initials = getInitials(name);
   const Icon = icon ?? (initials ? null : IoPerson);
   const { background, foreground } = getAvatarColors(name, useColorScheme());
@@ -27,13 +35,13 @@ export function Avatar({ name, imageUrl, icon, size = 40, shape = 'circle' }: Av
   return (
     <span aria-hidden data-shape={shape} className={styles.avatar} style={style}>
       {Icon ? <Icon /> : initials}
-      {imageUrl && imageUrl !== failedUrl && (
+      {imageUrl && !hasFailed && (
         <img
           src={imageUrl}
           alt=""
           loading="lazy"
           draggable={false}
-          onError={() => setFailedUrl(imageUrl)}
+          onError={() => useFailedUrls.setState({ [imageUrl]: true })}
         />
       )}
     </span>

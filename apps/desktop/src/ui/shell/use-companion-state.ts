@@ -1,6 +1,13 @@
 import { queryClient, trpc, useSubscription, type PhoneSummary } from '../api';
-import { navigate, selectPhone, usePhonesStore, useRoute, useSettings } from '../app';
-import { showToast } from '../components';
+import {
+  getConnectionStatus,
+  navigate,
+  selectPhone,
+  usePhonesStore,
+  useRoute,
+  useSettings,
+} from '../app';
+import { retryAvatarImages, showToast } from '../components';
 import { applyTheme } from '../theme/theme';
 
 function listAbsentPhones(phones: PhoneSummary[], otherPhones: PhoneSummary[]): PhoneSummary[] {
@@ -9,9 +16,14 @@ function listAbsentPhones(phones: PhoneSummary[], otherPhones: PhoneSummary[]): 
   );
 }
 
+function formatStatuses(phones: PhoneSummary[]): string {
+  return phones.map(getConnectionStatus).join();
+}
+
 function receivePhones(phones: PhoneSummary[]) {
   const previousPhones = usePhonesStore.getState().phones ?? phones;
   usePhonesStore.setState({ phones });
+  if (formatStatuses(phones) !== formatStatuses(previousPhones)) retryAvatarImages();
 
   for (const { pairingId, name } of listAbsentPhones(phones, previousPhones)) {
     showToast(`Paired with ${name}`);
