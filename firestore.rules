@@ -75,7 +75,8 @@ service cloud.firestore {
         }
 
         // A revoked room's only event is its signed revocation, which a listening peer must receive.
-        allow list: if isActiveMember()
+        // A listener also gets single events, to confirm that they were deleted.
+        allow read: if isActiveMember()
           || isPendingMember()
           || (hasRoomToken() && getRoom().state == 'revoked');
         allow create: if isActiveMember()

@@ -93,13 +93,13 @@ describe.each([
   {
     client: 'the author',
     options: {},
-    events: ['list', 'create', 'delete'],
+    events: ['get', 'list', 'create', 'delete'],
     objects: ['get', 'create', 'update', 'delete'],
   },
   {
     client: 'the other role',
     options: { claims: { role: 'desktop', publicKey: 'desktop-key' } },
-    events: ['list'],
+    events: ['get', 'list'],
     objects: ['get'],
   },
   {
@@ -117,7 +117,7 @@ describe.each([
   {
     client: 'a member of a pending room',
     options: { room: PENDING_ROOM },
-    events: ['list', 'create', 'delete'],
+    events: ['get', 'list', 'create', 'delete'],
     objects: [],
   },
   {
@@ -129,7 +129,7 @@ describe.each([
   {
     client: 'a member of a revoked room',
     options: { room: { state: 'revoked' } },
-    events: ['list'],
+    events: ['get', 'list'],
     objects: [],
   },
   {

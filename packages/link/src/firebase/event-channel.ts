@@ -9,7 +9,6 @@ import { revocationSchema } from '@nearside/protocol/features/backend';
 import {
   addDoc,
   collection,
-  deleteDoc,
   onSnapshot,
   orderBy,
   query,
@@ -17,13 +16,13 @@ import {
   terminate,
   Timestamp,
   where,
-  type DocumentReference,
   type Firestore,
   type QuerySnapshot,
 } from 'firebase/firestore';
 import { PairingRevokedError } from '../ports/backend';
 import type { Channel, ChannelListener } from '../ports/channel';
 import { createDeferred } from '../tasks/deferred';
+import { createDeletionQueue, type SentDocument } from './deletion-queue';
 import { awaitOperation, getFailureCode } from './operation';
 import type { RoomContext } from './room-context';
 
@@ -45,6 +44,12 @@ export interface EventChannelCallbacks {
   onSend?(eventId: string): void;
 }
 
+/** The SDK repeats a write whose answer was lost, and the repeat fails if the first committed. */
+function ignoreRepeatedCommit(error: unknown): null {
+  if (getFailureCode(error) !== 'already-exists') throw error;
+  return null;
+}
+
 /**
  * Takes ownership of `firestore` and terminates it at the end. That is the only way to discard
  * queued writes, which would otherwise commit on reconnection however late.
@@ -57,7 +62,8 @@ export function openEventChannel(
   const events = collection(firestore, 'rooms', roomId, 'events');
   const ready = createDeferred();
   const terminated = createDeferred();
-  const sentDocuments = new Map<string, Promise<DocumentReference>[]>();
+  const sentDocuments = new Map<string, SentDocument[]>();
+  const deletions = createDeletionQueue(firestore, scheduler, trackWrite);
   const pendingWrites = new Map<Promise<unknown>, () => void>();
   const bufferedMessages: unknown[] = [];
   let listener: ChannelListener | undefined;
@@ -72,6 +78,7 @@ export function openEventChannel(
   function endChannel(finalState: 'closed' | 'failed') {
     state = finalState;
     stopListening();
+    deletions.clear();
     pendingWrites.forEach((cancelTimeout) => cancelTimeout());
   }
 
@@ -155,15 +162,16 @@ export function openEventChannel(
         senderRole: role,
         createdAt: serverTimestamp(),
         expiresAt: Timestamp.fromMillis(clock.getTime() + RELAY_EVENT_LIFETIME_MS),
-      });
-      sentDocuments.set(event.id, [...(sentDocuments.get(event.id) ?? []), write]);
+      }).catch(ignoreRepeatedCommit);
+      const document = { ref: write, byteCount: event.payload.data.length };
+      sentDocuments.set(event.id, [...(sentDocuments.get(event.id) ?? []), document]);
       trackWrite(write);
       callbacks.onSend?.(event.id);
     },
     release(eventIds) {
       if (hasEnded()) return;
       for (const eventId of eventIds) {
-        sentDocuments.get(eventId)?.forEach((write) => trackWrite(write.then(deleteDoc)));
+        sentDocuments.get(eventId)?.forEach(deletions.add);
         sentDocuments.delete(eventId);
       }
     },
@@ -172,6 +180,7 @@ export function openEventChannel(
         state = 'closed';
         return;
       }
+      deletions.flush();
       endChannel('closed');
       const flush = Promise.allSettled(pendingWrites.keys());
       awaitOperation(flush, scheduler, FLUSH_TIMEOUT_MS).then(

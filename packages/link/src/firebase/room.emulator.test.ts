@@ -10,6 +10,13 @@ import {
 } from '../../../../e2e/support/firebase-backend';
 import { createSignedPairing } from '../../../../e2e/support/pairing-keys';
 import { systemScheduler } from '../tasks/system-scheduler';
+import { DELETION_DELAY_MS } from './deletion-queue';
+
+const shortenDelay = (longDelayMs) => ({
+  ...systemScheduler,
+  schedule: (delayMs, callback) =>
+    systemScheduler.schedule(delayMs === longDelayMs ? 100 : delayMs, callback),
+});
 
 async function openPhoneRoom(backendOptions = {}) {
   const pairing = createSignedPairing();
@@ -42,8 +49,22 @@ test('delivers an event of the maximum size', async () => {
   await expect.poll(() => desktopRoom.messages.length).toBe(1);
 });
 
+test('close deletes released events without the usual delay', async () => {
+  const { room, createEvent, listEvents } = await openPhoneRoom({
+    scheduler: { ...systemScheduler, schedule: () => () => {} },
+  });
+  const event = createEvent();
+  room.send(event);
+  await expect.poll(listEvents).toHaveLength(1);
+  room.release([event.id]);
+  room.close();
+  await expect.poll(listEvents).toEqual([]);
+});
+
 test('release deletes only the named events', async () => {
-  const { room, createEvent, listEvents } = await openPhoneRoom();
+  const { room, createEvent, listEvents } = await openPhoneRoom({
+    scheduler: shortenDelay(DELETION_DELAY_MS),
+  });
   const [released, retained] = [createEvent(), createEvent()];
   room.send(released);
   room.send(retained);
@@ -96,11 +117,7 @@ test('opening rejects with backend_unreachable while Firestore is down', async (
 
 test('a write that does not commit in time closes the room', async () => {
   const proxy = await startEmulatorProxy('firestore');
-  const scheduler = {
-    ...systemScheduler,
-    schedule: (delayMs, callback) =>
-      systemScheduler.schedule(delayMs === SILENCE_TIMEOUT_MS ? 100 : delayMs, callback),
-  };
+  const scheduler = shortenDelay(SILENCE_TIMEOUT_MS);
   const { room, createEvent } = await openPhoneRoom({ config: proxy.config, scheduler });
   proxy.setMode('silent');
   room.send(createEvent());
