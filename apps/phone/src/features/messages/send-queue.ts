@@ -17,8 +17,9 @@ import type { PreparedText } from './text-preparer';
 export const SERVICE_POLL_INTERVAL_MS = 3 * SECOND_MS;
 export const RADIO_TIMEOUT_MS = 2 * MINUTE_MS;
 
-/** A picture that could not be fetched for one of these reasons is fetched again. */
+/** A text that is held up by one of these stays queued. Most concern fetching its pictures. */
 const TRANSIENT_ERRORS: ErrorCode[] = [
+  'no_service',
   'offline',
   'paused',
   'timeout',
@@ -117,9 +118,7 @@ export function createSendQueue({ context, peer, contacts, prepareText }: SendQu
     if (isDisposed) return;
 
     const isExpired = scheduler.getMonotonicTime() >= queued.deadline;
-    const isWaiting =
-      typeof readiness === 'string' &&
-      (readiness === 'no_service' || TRANSIENT_ERRORS.includes(readiness));
+    const isWaiting = typeof readiness === 'string' && TRANSIENT_ERRORS.includes(readiness);
     if (isWaiting && !isExpired) {
       if (record.error !== readiness)
         await updateRecord(record, { status: 'queued', error: readiness, text });

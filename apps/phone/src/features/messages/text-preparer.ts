@@ -41,6 +41,8 @@ export function createTextPreparer(
 
   async function chooseSimId({ simId, to }: OutgoingText): Promise<number> {
     const sims = await smsRadio.listSims();
+    // Some phones power their SIMs down in airplane mode.
+    if (sims.length === 0) throw new LinkError('no_service', 'no SIM is active');
     const preferredId = simId ?? (sims.length > 1 ? await findConversationSimId(to) : null);
     const fallback =
       simId === null ? (sims.find(({ isDefault }) => isDefault) ?? sims[0]) : undefined;

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { createAddressBook } from './address-book';
+import { createAddressParser } from './address-parser';
 
 const createContact = (name, ...numbers) => ({
   id: name,
@@ -12,7 +13,7 @@ const addressBook = createAddressBook(
     createContact('Emma Ross', '07700 900123', '+44 7700 900123'),
     createContact('José Martín', '07700 900456'),
   ],
-  'GB',
+  createAddressParser('GB'),
 );
 const searchNames = (query) => addressBook.search(query, 8).map(({ displayName }) => displayName);
 

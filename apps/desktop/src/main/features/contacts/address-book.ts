@@ -1,24 +1,15 @@
 import type { Contact } from '@nearside/protocol/features/contacts';
-import {
-  formatAddress,
-  normalizeAddress,
-  parsePhoneNumber,
-} from '@nearside/protocol/features/phone-number';
+import type { AddressParser, ParsedAddress } from './address-parser';
 import { createMatcher, hasWordStartingWith } from './search';
 
 /** An address, with what the phone's contacts say about it. */
-export interface Person {
-  /** Equal for every spelling of one number. */
-  address: string;
-  formattedAddress: string;
+export interface Person extends ParsedAddress {
   /** The contact's name, or else `formattedAddress`. */
   displayName: string;
   isContact: boolean;
   /** Such as "Mobile"; empty when unknown. */
   label: string;
   avatarId: string | null;
-  /** False for a named sender such as `MyBank`, and for an email address. */
-  isDialable: boolean;
 }
 
 export interface AddressBook {
@@ -28,59 +19,57 @@ export interface AddressBook {
 }
 
 interface Entry {
-  address: string;
+  number: ParsedAddress;
   label: string;
   contact: Contact;
 }
 
-export function createAddressBook(contacts: Contact[], region: string | null): AddressBook {
-  const entries: Entry[] = contacts.flatMap((contact) => {
-    const numbers = contact.numbers.map(
-      ({ number, label }) => [normalizeAddress(number, region), label] as const,
-    );
-    return Array.from(new Map(numbers), ([address, label]) => ({ address, label, contact }));
-  });
-  // Of several contacts with one number, the first names it.
-  const entriesByAddress = new Map(entries.toReversed().map((entry) => [entry.address, entry]));
-  const people = new Map<string, Person>();
+function createPerson(number: ParsedAddress, entry: Entry | undefined): Person {
+  return {
+    ...number,
+    displayName: entry?.contact.name || number.formattedAddress,
+    isContact: entry !== undefined,
+    label: entry?.label ?? '',
+    avatarId: entry?.contact.avatarId ?? null,
+  };
+}
 
-  function createPerson(address: string, entry: Entry | undefined): Person {
-    const formattedAddress = formatAddress(address, region);
-    return {
-      address,
-      formattedAddress,
-      displayName: entry?.contact.name || formattedAddress,
-      isContact: entry !== undefined,
-      label: entry?.label ?? '',
-      avatarId: entry?.contact.avatarId ?? null,
-      isDialable: parsePhoneNumber(address, region) !== null,
-    };
-  }
+export function createAddressBook(contacts: Contact[], parseAddress: AddressParser): AddressBook {
+  /** Of several entries with one number, the first remains. */
+  const indexEntries = (list: Entry[]) =>
+    new Map(list.toReversed().map((entry) => [entry.number.address, entry]));
+
+  const entries = contacts.flatMap((contact) => {
+    const numbers = contact.numbers.map(({ number, label }) => ({
+      number: parseAddress(number),
+      label,
+      contact,
+    }));
+    return [...indexEntries(numbers).values()].reverse();
+  });
+  const entriesByAddress = indexEntries(entries);
 
   function describeAddress(spelling: string): Person {
-    let person = people.get(spelling);
-    if (!person) {
-      const address = normalizeAddress(spelling, region);
-      person = createPerson(address, entriesByAddress.get(address));
-      people.set(spelling, person);
-    }
-    return person;
+    const number = parseAddress(spelling);
+    return createPerson(number, entriesByAddress.get(number.address));
   }
 
   return {
     describeAddress,
     search(query, limit) {
-      const typedNumber = parsePhoneNumber(query, region);
+      const typed = describeAddress(query);
       const isMatch = createMatcher(query);
       const getRank = ({ contact }: Entry) => (hasWordStartingWith(contact.name, query) ? 0 : 1);
       const matches = entries
-        .filter(({ address, contact }) => isMatch({ texts: [contact.name], addresses: [address] }))
-        .filter(({ address }) => address !== typedNumber)
+        .filter(({ number, contact }) =>
+          isMatch({ texts: [contact.name], addresses: [number.address] }),
+        )
+        .filter(({ number }) => number.address !== typed.address)
         .map((entry) => ({ entry, rank: getRank(entry) }))
         .sort((first, second) => first.rank - second.rank)
         .slice(0, limit)
-        .map(({ entry }) => createPerson(entry.address, entry));
-      return (typedNumber ? [describeAddress(typedNumber), ...matches] : matches).slice(0, limit);
+        .map(({ entry }) => createPerson(entry.number, entry));
+      return (typed.isDialable ? [typed, ...matches] : matches).slice(0, limit);
     },
   };
 }

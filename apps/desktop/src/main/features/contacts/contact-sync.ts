@@ -7,6 +7,7 @@ import {
 } from '@nearside/protocol/features/contacts';
 import { createStore } from 'zustand/vanilla';
 import { type AddressBook, createAddressBook } from './address-book';
+import { createAddressParser } from './address-parser';
 
 export type AddressBookStore = ReadonlyStore<{ addressBook: AddressBook }>;
 
@@ -22,8 +23,9 @@ async function fetchContacts(peer: Peer, signal: AbortSignal): Promise<Contact[]
 /** Mirrors the phone's contacts in memory, and forgets them when the phone stops sharing them. */
 export function syncContacts(peer: Peer, logger: Logger): AddressBookStore {
   const getProfile = () => peer.store.getState().profile;
+  let parseAddress = createAddressParser(getProfile()?.region ?? null);
   const createState = (contacts: Contact[]) => ({
-    addressBook: createAddressBook(contacts, getProfile()?.region ?? null),
+    addressBook: createAddressBook(contacts, parseAddress),
   });
   const store = createStore(() => createState([]));
   let controller = new AbortController();
@@ -40,7 +42,10 @@ export function syncContacts(peer: Peer, logger: Logger): AddressBookStore {
 
   peer.store.subscribe(({ profile }, { profile: previousProfile }) => {
     const hasRegionChanged = profile?.region !== previousProfile?.region;
-    if (hasRegionChanged) store.setState(createState([]));
+    if (hasRegionChanged) {
+      parseAddress = createAddressParser(profile?.region ?? null);
+      store.setState(createState([]));
+    }
     if (hasRegionChanged || areContactsShared(profile) !== areContactsShared(previousProfile))
       reloadContacts();
   });

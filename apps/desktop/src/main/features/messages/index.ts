@@ -19,7 +19,7 @@ export function createMessagesFeature(context: DesktopContext, contacts: Contact
   });
 
   return {
-    router: createMessagesRouter(phones),
+    router: createMessagesRouter(phones, context.logger),
     isCoveredByTextAlert: (pairingId: string, appPackage: string) =>
       phones.get(pairingId).alerts.isCoveredByTextAlert(appPackage),
   };

@@ -1,3 +1,4 @@
+import { type Logger, runInBackground } from '@nearside/link';
 import { LinkError } from '@nearside/protocol';
 import {
   listMessages,
@@ -29,7 +30,7 @@ const newTextInput = z.object({
     .default([]),
 });
 
-export function createMessagesRouter(phones: PhoneStates<PhoneMessages>) {
+export function createMessagesRouter(phones: PhoneStates<PhoneMessages>, logger: Logger) {
   const procedure = phoneProcedure.use(({ input, next }) =>
     next({ ctx: phones.get(input.pairingId) }),
   );
@@ -43,9 +44,10 @@ export function createMessagesRouter(phones: PhoneStates<PhoneMessages>) {
         unreadCount: conversations.filter(({ unreadCount }) => unreadCount > 0).length,
       })),
     ),
-    observeSetup: procedure.subscription(({ ctx, signal }) =>
-      observeStore(ctx.threadSync.store, signal, ({ setup }) => setup),
-    ),
+    observeSetup: procedure.subscription(({ ctx, signal }) => {
+      runInBackground(logger, 'messages.refreshSetup', ctx.threadSync.refreshSetup());
+      return observeStore(ctx.threadSync.store, signal, ({ setup }) => setup);
+    }),
     listConversations: procedure
       .input(z.object({ query: z.string().default(''), limit: z.int().positive().optional() }))
       .query(({ ctx, input }) => ctx.conversations.search(input.query).slice(0, input.limit)),

@@ -1,6 +1,7 @@
 import { systemScheduler } from '@nearside/link';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { createAddressBook } from '../contacts/address-book';
+import { createAddressParser } from '../contacts/address-parser';
 import { createTextAlerts, NOTIFICATION_MATCH_WINDOW_MS } from './text-alerts';
 
 const SMS_APP = 'com.example.messages';
@@ -13,7 +14,9 @@ function createAlerts() {
       peer,
       threadSync: { store: { getState: () => ({ setup: { defaultSmsPackage: SMS_APP } }) } },
       conversations: { findByThreadId() {} },
-      addressBooks: { getState: () => ({ addressBook: createAddressBook([], 'US') }) },
+      addressBooks: {
+        getState: () => ({ addressBook: createAddressBook([], createAddressParser('US')) }),
+      },
     },
   );
   const receiveText = () =>

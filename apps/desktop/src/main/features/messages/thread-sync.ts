@@ -30,6 +30,8 @@ export interface ThreadSyncState {
 export interface ThreadSync {
   readonly store: ReadonlyStore<ThreadSyncState>;
   reload(): Promise<void>;
+  /** The phone does not report a change of SIM, so the composer asks when it opens. */
+  refreshSetup(): Promise<void>;
 }
 
 /** Mirrors the phone's threads in memory. They outlast a session, but not the phone's consent. */
@@ -101,5 +103,5 @@ export function syncThreads(peer: Peer): ThreadSync {
     if (profile && getFeatureRefusal(profile, 'messages'))
       store.setState(store.getInitialState(), true);
   });
-  return { store, reload };
+  return { store, reload, refreshSetup: () => loadSetup(controller.signal) };
 }

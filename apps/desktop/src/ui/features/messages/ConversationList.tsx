@@ -25,6 +25,7 @@ export function ConversationList({
   const listId = useId();
   const listRef = useRef<HTMLDivElement>(null);
   const now = useNow();
+  // eslint-disable-next-line react-hooks/incompatible-library -- No memoized child receives the virtualizer.
   const virtualizer = useVirtualizer({
     count: rows.length,
     getScrollElement: () => listRef.current,

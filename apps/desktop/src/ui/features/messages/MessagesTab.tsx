@@ -10,6 +10,21 @@ import { ConversationsSidebar } from './ConversationsSidebar';
 import { NewMessagePane } from './NewMessagePane';
 import { openNewMessage } from './routes';
 
+function StartPane({ hasConversations }: { hasConversations: boolean }) {
+  const hint = hasConversations ? 'Choose a conversation, or start a new one. ' : '';
+  return (
+    <EmptyState
+      illustration="messages"
+      title="Text from your computer"
+      description={`${hint}Texts go out from your phone, with your number.`}
+    >
+      <Button variant="primary" icon={IoCreateOutline} onClick={() => openNewMessage()}>
+        Write a message
+      </Button>
+    </EmptyState>
+  );
+}
+
 function Messages({ pairingId }: PhoneProps) {
   const { params } = useRoute();
   const composerRef = useRef<HTMLTextAreaElement>(null);
@@ -25,28 +40,29 @@ function Messages({ pairingId }: PhoneProps) {
   );
   const selectedRow = rows.find(({ id }) => id === params.conversation);
 
-  function renderDetail() {
-    const paneProps = { pairingId, composerRef, outbox: outbox?.items ?? [] };
-    if (params.compose)
-      return <NewMessagePane {...paneProps} conversations={rows} initialAddress={params.to} />;
-    if (selectedRow)
-      return <ConversationPane key={selectedRow.id} {...paneProps} conversation={selectedRow} />;
-    if (!list) return <LoadingState label="Loading your messages" />;
-    return (
-      <EmptyState
-        illustration="messages"
-        title="Text from your computer"
-        description={
-          rows.length > 0
-            ? 'Choose a conversation, or start a new one. Texts go out from your phone, with your number.'
-            : 'Texts go out from your phone, with your number.'
-        }
-      >
-        <Button variant="primary" icon={IoCreateOutline} onClick={() => openNewMessage()}>
-          Write a message
-        </Button>
-      </EmptyState>
+  const paneProps = { pairingId, outbox: outbox?.items ?? [] };
+
+  let detail = <StartPane hasConversations={rows.length > 0} />;
+  if (params.compose) {
+    detail = (
+      <NewMessagePane
+        {...paneProps}
+        composerRef={composerRef}
+        conversations={rows}
+        initialAddress={params.to}
+      />
     );
+  } else if (selectedRow) {
+    detail = (
+      <ConversationPane
+        key={selectedRow.id}
+        {...paneProps}
+        composerRef={composerRef}
+        conversation={selectedRow}
+      />
+    );
+  } else if (!list) {
+    detail = <LoadingState label="Loading your messages" />;
   }
 
   return (
@@ -61,7 +77,7 @@ function Messages({ pairingId }: PhoneProps) {
           onActivate={() => composerRef.current?.focus()}
         />
       }
-      end={renderDetail()}
+      end={detail}
     />
   );
 }

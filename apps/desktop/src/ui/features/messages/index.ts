@@ -1,6 +1,6 @@
-import { lazy } from 'react';
 import { IoChatbubblesOutline, IoCreateOutline } from 'react-icons/io5';
 import type { FeatureUi } from '../../app';
+import { MessagesTab } from './MessagesTab';
 import { openNewMessage } from './routes';
 import { contactSource, conversationSource } from './search-sources';
 import { UnreadBadge } from './UnreadBadge';
@@ -14,7 +14,8 @@ export const messagesUi: FeatureUi = {
     order: 10,
     restoredParams: ['conversation'],
     Badge: UnreadBadge,
-    Component: lazy(async () => ({ default: (await import('./MessagesTab')).MessagesTab })),
+    // Not lazy: it is the first tab, and React holds back a lazy component's first paint.
+    Component: MessagesTab,
   },
   searchSources: [conversationSource, contactSource],
   commands: [
