@@ -3,7 +3,8 @@ import { rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MB, MINUTE_MS } from '@nearside/protocol';
 import { describe, expect, test } from 'vitest';
-import { createChunkGate, hashFile, listFiles, startTransferDevices } from '../support/transfers';
+import { createChunkGate } from '../support/chunk-gate';
+import { hashFile, listFiles, startTransferDevices } from '../support/transfers';
 
 const HOLD_OFFSET = 6 * MB;
 const CHUNKS_IN_FLIGHT = 4;
@@ -12,11 +13,15 @@ describe.each(['toPhone', 'toPc'] as const)('an interrupted transfer %s', (direc
   /** Sends a small file and a large one, 10 MB in all, and holds the transfer at 6 MB. */
   async function startHeldTransfer() {
     const gate = createChunkGate(HOLD_OFFSET);
-    const devices = await startTransferDevices({ phone: { prepare: gate.install } });
+    const desktopOptions = { host: '127.0.0.1' };
+    const devices = await startTransferDevices({
+      phone: { prepare: gate.install },
+      desktop: desktopOptions,
+    });
     const smallPath = await devices.createSource('small.txt', 'small');
     const path = await devices.createSource('large.bin', 10 * MB - 5);
     const id = await devices.send(direction, [smallPath, path]);
-    await expect.poll(() => gate.heldCount).toBe(CHUNKS_IN_FLIGHT);
+    await expect.poll(() => gate.heldRequests).toHaveLength(CHUNKS_IN_FLIGHT);
     const output = devices.getOutputDirectory(direction);
     const listReceivedFiles = async () => [
       ...(await listFiles(output)),
@@ -43,6 +48,7 @@ describe.each(['toPhone', 'toPc'] as const)('an interrupted transfer %s', (direc
     return {
       ...devices,
       gate,
+      desktopOptions,
       id,
       path,
       disconnect,
@@ -74,6 +80,17 @@ describe.each(['toPhone', 'toPc'] as const)('an interrupted transfer %s', (direc
     await desktop.restart();
     gate.release();
     await phone.runtime.link.reconnect();
+    await expectResumedAtHoldOffset();
+  });
+
+  test('resumes after the computer’s address changes', async () => {
+    const { phone, desktop, desktopOptions, disconnect, expectResumedAtHoldOffset } =
+      await startHeldTransfer();
+    await disconnect();
+    desktopOptions.host = '127.0.0.2';
+    await desktop.restart();
+    phone.discovery.setAnnouncements([{ address: '127.0.0.2', port: desktop.lanPort }]);
+    phone.network.setConnection('sameNetwork');
     await expectResumedAtHoldOffset();
   });
 

@@ -6,5 +6,5 @@ export type * from './file-storage';
 export { canRetryJob, isFinalStatus } from './job-record';
 export * from './job-texts';
 export type * from './job-types';
-export { createTransfers } from './transfers';
+export { createContentExchange, createTransfers } from './transfers';
 export type * from './types';

@@ -59,9 +59,9 @@ export function createSender(context: JobContext): Sender {
     const kind = context.getAvailableKind(record);
     if (!kind || isFinalStatus(record.status) || refreshingIds.has(record.id)) return;
     const signal = beginAttempt(record);
-    void runSendAttempt(context, kind, record, signal).catch(
-      (error: unknown) => signal.aborted || recoverFromError(record, error),
-    );
+    void runSendAttempt(context, kind, record, signal).catch(async (error: unknown) => {
+      if (!signal.aborted) await recoverFromError(record, error);
+    });
   }
 
   function start(kind: TransferKind, record: JobRecord) {

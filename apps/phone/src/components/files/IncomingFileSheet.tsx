@@ -1,7 +1,7 @@
 import { formatBytes } from '@nearside/design';
 import { formatFileCount, getJobTitle, type TransferJob } from '@nearside/link/transfer';
 import { useStore } from 'zustand';
-import { useRuntime } from '../../hooks/use-runtime';
+import { useRuntime, useServices } from '../../hooks/use-runtime';
 import { getPublicDirectory } from '../../platform/files';
 import { Sheet, showToast, type IconName } from '../ui';
 import { getFileIcon, ItemPreview } from './ItemPreview';
@@ -20,7 +20,8 @@ function describeDestination({ fileCount, mime }: TransferJob): string {
 
 /** Asks about the oldest pending offer. Dismissing the sheet declines it. */
 export function IncomingFileSheet() {
-  const { features, services } = useRuntime();
+  const { features } = useRuntime();
+  const { haptics } = useServices();
   const offer = useStore(features.files.offers, ({ offers }) => offers[0]);
   if (!offer) return null;
 
@@ -28,7 +29,7 @@ export function IncomingFileSheet() {
   const size = formatBytes(job.bytes);
 
   function save() {
-    services.haptics.play('confirmation');
+    haptics.play('confirmation');
     accept();
     showToast(`Saving ${formatFileCount(job.fileCount)}`, 'info');
   }
