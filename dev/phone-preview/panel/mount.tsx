@@ -1,8 +1,7 @@
 import { createPortal } from 'react-dom';
 import { createRoot } from 'react-dom/client';
 import type { Simulation } from '../simulation';
-import { SECTIONS } from './sections';
-import { SystemOverlay } from './SystemOverlay';
+import { OVERLAYS, SECTIONS } from './sections';
 
 /** React keeps event listeners on its container, so each load of the frame takes a new one. */
 function createContainer(parent: HTMLElement): HTMLElement {
@@ -25,7 +24,10 @@ export function mountPanel(simulation: Simulation): void {
       {SECTIONS.map((Section, index) => (
         <Section key={index} {...simulation} />
       ))}
-      {createPortal(<SystemOverlay {...simulation} />, createContainer(overlayElement))}
+      {createPortal(
+        OVERLAYS.map((Overlay, index) => <Overlay key={index} {...simulation} />),
+        createContainer(overlayElement),
+      )}
     </>,
   );
 }

@@ -6,7 +6,8 @@ import { NetworkSection } from './NetworkSection';
 import { PermissionsSection } from './PermissionsSection';
 import { ShadeSection } from './ShadeSection';
 import { MessagesSection } from './MessagesSection';
-import { FilesSection } from './FilesSection';
+import { FilePickerOverlay, FilesSection } from './FilesSection';
+import { SystemOverlay } from './SystemOverlay';
 import { ScreenSection } from './ScreenSection';
 
 /** The panel's sections, in the order shown. */
@@ -20,3 +21,6 @@ export const SECTIONS: ComponentType<SectionProps>[] = [
   ShadeSection,
   PermissionsSection,
 ];
+
+/** What Android draws over the app, from bottom to top. Each renders null while it is closed. */
+export const OVERLAYS: ComponentType<SectionProps>[] = [FilePickerOverlay, SystemOverlay];
