@@ -7,7 +7,7 @@ import {
 } from '@nearside/phone/src/features/messages/send-queue';
 import { HOUR_MS, MINUTE_MS } from '@nearside/protocol';
 import { SEND_TIMEOUT_MS, sendText } from '@nearside/protocol/features/messages';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { MAYA, startMessagingDevices } from '../support/messages';
 
 const EXPIRED = { status: 'failed', error: 'text_expired' };
@@ -97,6 +97,13 @@ describe('while the phone has no service', () => {
     await waitForOutboxItem({ status: 'sent' });
   });
 
+  it('keeps the order when service returns between two checks', async () => {
+    const devices = await startWithWaitingText();
+    const { smsRadio } = devices.phone;
+    vi.spyOn(smsRadio, 'hasService').mockResolvedValueOnce(false);
+    expect(await listBodiesAfterProbe(devices)).toEqual(['Hello', 'Probe']);
+  });
+
   it('keeps the text across a restart of the phone', async () => {
     const devices = await startWithWaitingText();
     await devices.phone.restart();
@@ -135,6 +142,13 @@ describe('while the phone has no service', () => {
     await reconnect(devices);
     await devices.waitForOutboxItem({ status: 'sent' });
   });
+});
+
+it('holds a text while no SIM is active, as in airplane mode', async () => {
+  const { phone, queueText, waitForOutboxItem } = await startMessagingDevices();
+  phone.smsRadio.setSims([]);
+  await queueText();
+  await waitForOutboxItem({ status: 'queued', error: 'no_service' });
 });
 
 describe('at most once', () => {

@@ -14,6 +14,7 @@ describe('parsePhoneNumber', () => {
     '\u202a+1 202 555 0143\u202c',
     '＋１２０２５５５０１４３',
     '٢٠٢٥٥٥٠١٤٣',
+    '२०२ ५५५ ०१४३',
   ])('reads %s as one US number', (text) => {
     expect(parsePhoneNumber(text, 'US')).toBe('+12025550143');
   });

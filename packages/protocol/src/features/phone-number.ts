@@ -1,6 +1,5 @@
 import {
   isSupportedCountry,
-  parseDigits,
   parsePhoneNumberFromString,
   type PhoneNumber,
 } from 'libphonenumber-js/mobile';
@@ -20,6 +19,21 @@ function cleanNumberText(text: string): string {
     .replace(/\p{Cf}/gu, '')
     .trim()
     .replace(/^(tel|sms):\s*/i, '');
+}
+
+const DIGIT_PATTERN = /\p{Nd}/u;
+
+/** Unicode encodes each script's digits as a run from 0 to 9, and some runs are adjacent. */
+function toAsciiDigit(digit: string): string {
+  const codePoint = digit.codePointAt(0) ?? 0;
+  let offset = 0;
+  while (DIGIT_PATTERN.test(String.fromCodePoint(codePoint - offset - 1))) offset += 1;
+  return String(offset % 10);
+}
+
+/** libphonenumber-js reads only some scripts, and would skip the digits of the others. */
+function parseDigits(text: string): string {
+  return text.replace(/(?!\d)\p{Nd}/gu, toAsciiDigit).replace(/\D/g, '');
 }
 
 function parseCompleteNumber(digits: string, region: string | null): PhoneNumber | null {

@@ -138,10 +138,20 @@ export function createSendQueue({ context, peer, contacts, prepareText }: SendQu
     if (!isDisposed) await transmitText(record, readiness);
   }
 
+  /** A waiting text holds back later ones of its conversation, which would otherwise overtake it. */
+  async function attemptQueuedTexts() {
+    const waitingKeys = new Set<string>();
+    for (const queued of queuedTexts) {
+      const key = JSON.stringify([queued.text.to, queued.text.simId]);
+      if (!waitingKeys.has(key)) await attemptText(queued);
+      if (queuedTexts.has(queued)) waitingKeys.add(key);
+    }
+  }
+
   function startPass() {
     const pass = enqueuePass(async () => {
       try {
-        for (const queued of queuedTexts) await attemptText(queued);
+        await attemptQueuedTexts();
       } finally {
         if (queuedTexts.size > 0) poll.trigger();
       }
