@@ -1,5 +1,5 @@
 import type { Backend, ReadonlyStore } from '@nearside/link';
-import { linkEventSchema, pairingRecordSchema } from '@nearside/protocol';
+import { getErrorCode, linkEventSchema, pairingRecordSchema } from '@nearside/protocol';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import type { StoredValue } from '../db/stored-value';
@@ -40,7 +40,10 @@ export function createBackendDeletion(
     },
     async flush() {
       for (const { id, ...request } of pending.store.getState().requests) {
-        await backend?.deleteMyData(request);
+        await backend?.deleteMyData(request).catch((error: unknown) => {
+          // The backend has then applied every valid part, so a repeat would change nothing.
+          if (getErrorCode(error) !== 'pairing_rejected') throw error;
+        });
         await pending.update(({ requests }) => ({
           requests: requests.filter((other) => other.id !== id),
         }));

@@ -43,6 +43,7 @@ export async function startPhoneRuntime(services: PhoneServices) {
   // The model list is public, so Delete my data keeps it.
   const modelCache = await loadStoredValue(database, 'supportedModels', modelListSchema);
   const supportedModels = createSupportedModels(modelCache, backend, services.device.model);
+  const modelRefresh = createRetryLoop(scheduler, supportedModels.refresh);
   const feedbackState = await storage.loadValue('feedback', feedbackStateSchema);
   const feedback = createFeedbackOutbox(feedbackState, backend, () => backendUploads.run());
   const pendingDeletions = await loadStoredValue(
@@ -71,7 +72,7 @@ export async function startPhoneRuntime(services: PhoneServices) {
   });
 
   const computerListeners: ((computer: Computer) => void)[] = [];
-  const stopListeners: Unsubscribe[] = [backendUploads.stop];
+  const stopListeners: Unsubscribe[] = [modelRefresh.stop, backendUploads.stop];
   const context: FeatureContext = {
     services,
     logger: log,
@@ -102,7 +103,7 @@ export async function startPhoneRuntime(services: PhoneServices) {
     runInBackground(log, 'permissions.refresh', permissions.refresh());
   const reconnect = () => runInBackground(log, 'link.reconnect', link.reconnect());
   function syncWithBackend() {
-    runInBackground(log, 'supportedModels.refresh', supportedModels.refresh());
+    modelRefresh.run();
     backendUploads.run();
   }
 
