@@ -1,7 +1,7 @@
 import { capturePhone } from '../support/capture';
 import { test } from '../support/playwright';
 
-test.use({ desktopOptions: { name: 'Maya’s ThinkPad' } });
+test.use({ desktopOptions: { name: 'Alex’s ThinkPad' } });
 
 test('captures Home and Devices with several computers', async ({ phonePage, testbed, pair }) => {
   await pair();
@@ -16,7 +16,7 @@ test('captures Home and Devices with several computers', async ({ phonePage, tes
   await phonePage.getByRole('tab', { name: 'Devices' }).click();
   await capturePhone(phonePage, 'devices-several-computers');
 
-  await phonePage.getByRole('button', { name: 'Options for Maya’s ThinkPad' }).click();
+  await phonePage.getByRole('button', { name: 'Options for Alex’s ThinkPad' }).click();
   await capturePhone(phonePage, 'devices-menu');
 
   await phonePage.getByRole('button', { name: 'Rename' }).click();

@@ -13,7 +13,7 @@ export interface DeviceIdentity {
 
 export function createDeviceStandIn(storage: StateStorage, identity: Partial<DeviceIdentity>) {
   const store = createPersistentStore<DeviceIdentity>(storage, 'device', {
-    name: identity.name ?? 'Maya’s Pixel',
+    name: identity.name ?? 'Alex’s Pixel',
     model: identity.model ?? SUPPORTED_MODEL,
     region: identity.region === undefined ? 'US' : identity.region,
   });
