@@ -2,12 +2,17 @@ import type { DesktopContext } from '../context';
 import { createContactsFeature } from './contacts';
 import { createMessagesFeature } from './messages';
 import { createFilesFeature } from './files';
+import { createAppsFeature } from './apps';
+import { createScreenFeature } from './screen';
 
 /** Creates every feature. Each key is the name of that feature's router in the API. */
 export function createFeatures(context: DesktopContext) {
   const contacts = createContactsFeature(context);
   const messages = createMessagesFeature(context, contacts);
+  const apps = createAppsFeature(context);
+  createScreenFeature(context, apps);
   return {
+    apps: apps.router,
     files: createFilesFeature(context),
     contacts: contacts.router,
     messages: messages.router,
