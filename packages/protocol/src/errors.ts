@@ -70,6 +70,15 @@ const ERROR_TEXTS = {
   screen_protected: 'For your safety, this screen only works on the phone itself',
   no_text_field: 'Select a text field on the phone first',
   app_not_installed: 'That app is not on the phone, or cannot be opened',
+
+  // Clipboard and links
+  clipboard_empty: 'Copy some text or an image first',
+  clipboard_sensitive: 'What you copied is marked as private, so it was not sent',
+  clipboard_too_large: 'Too large for the clipboard. Text can be up to 100 KB, an image up to 5 MB',
+  clipboard_unavailable: 'Nearside cannot use the clipboard on the computer',
+  link_invalid: 'Not a web address. Only http and https links can be sent',
+  link_too_long: 'Too long. A link can have up to 8,000 characters',
+  no_browser: 'No app can open this link',
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_TEXTS;
