@@ -18,7 +18,7 @@ test('a file chosen on the computer is saved after Save on the phone', async ({
     await fileChooser
   ).setFiles({ name: 'Résumé.pdf', mimeType: 'application/pdf', buffer: Buffer.alloc(2048) });
 
-  const sheet = phonePage.getByRole('dialog', { name: 'Studio Laptop wants to send 1 file' });
+  const sheet = phonePage.getByRole('dialog', { name: 'Save 1 file from Studio Laptop?' });
   await expect(sheet).toContainText('Résumé.pdf');
   await sheet.getByRole('button', { name: 'Save' }).click();
 

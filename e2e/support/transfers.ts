@@ -1,7 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { existsSync } from 'node:fs';
 import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
-import { dirname, join, relative } from 'node:path';
+import { dirname, join } from 'node:path';
 import { expect } from 'vitest';
 import { startPairedDevices, type DevicesOptions } from './devices';
 
@@ -12,10 +11,19 @@ export const hashFile = async (path: string) =>
 
 /** Lists the files below `directory`, including hidden ones, as sorted relative paths. */
 export async function listFiles(directory: string): Promise<string[]> {
-  if (!existsSync(directory)) return [];
-  const entries = await readdir(directory, { recursive: true, withFileTypes: true });
-  const files = entries.filter((entry) => entry.isFile());
-  return files.map((entry) => relative(directory, join(entry.parentPath, entry.name))).sort();
+  // A staging directory can be deleted at any moment.
+  const entries = await readdir(directory, { withFileTypes: true }).catch((error) => {
+    if (error.code === 'ENOENT') return [];
+    throw error;
+  });
+  const pathLists = await Promise.all(
+    entries.map(async (entry) =>
+      entry.isDirectory()
+        ? (await listFiles(join(directory, entry.name))).map((path) => `${entry.name}/${path}`)
+        : [entry.name],
+    ),
+  );
+  return pathLists.flat().sort();
 }
 
 export type Direction = 'toPhone' | 'toPc';

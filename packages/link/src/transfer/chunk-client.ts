@@ -1,9 +1,9 @@
 import { formatEndpoint, LinkError, SECOND_MS, type Endpoint } from '@nearside/protocol';
 import { CHUNK_PATH_PREFIX } from '@nearside/protocol/features/transfer';
-import type { LanClient } from '../ports/lan';
+import type { HttpResponse, LanClient } from '../ports/lan';
 import type { Scheduler } from '../ports/scheduler';
 import { STREAM_CLOSED_STATUS } from './chunk-server';
-import { assertNotAborted, runWithTimeout, waitForDelay } from './chunks';
+import { assertNotAborted, waitForDelay } from './chunks';
 import type { ChunkReader, ChunkWriter, Stream } from './stream';
 
 const REQUEST_TIMEOUT_MS = 60 * SECOND_MS;
@@ -36,6 +36,28 @@ export function createChunkClient({
   if (!endpoint) throw new LinkError('offline', 'the LAN data path has no endpoint');
   const streamUrl = `http://${formatEndpoint(endpoint)}${CHUNK_PATH_PREFIX}${stream.id}`;
 
+  /** Shared by the requests in flight: when one of them times out, all use new connections. */
+  let controller = new AbortController();
+  signal.addEventListener('abort', () => controller.abort());
+
+  /** Resolves to null after a network failure or a timeout. */
+  async function post(offset: number, body: Uint8Array): Promise<HttpResponse | null> {
+    if (controller.signal.aborted) controller = new AbortController();
+    const cancelTimer = scheduler.schedule(REQUEST_TIMEOUT_MS, () => controller.abort());
+    try {
+      return await client.post({
+        url: `${streamUrl}/${offset}`,
+        headers: HEADERS,
+        body,
+        signal: controller.signal,
+      });
+    } catch {
+      return null;
+    } finally {
+      cancelTimer();
+    }
+  }
+
   async function postChunk(offset: number, body: Uint8Array): Promise<Uint8Array> {
     for (
       let delayMs = FIRST_RETRY_DELAY_MS;
@@ -43,18 +65,7 @@ export function createChunkClient({
       delayMs = Math.min(delayMs * 2, MAX_RETRY_DELAY_MS)
     ) {
       assertNotAborted(signal);
-      const response = await runWithTimeout(
-        scheduler,
-        REQUEST_TIMEOUT_MS,
-        signal,
-        (requestSignal) =>
-          client.post({
-            url: `${streamUrl}/${offset}`,
-            headers: HEADERS,
-            body,
-            signal: requestSignal,
-          }),
-      ).catch(() => null);
+      const response = await post(offset, body);
       if (response?.status === 200) return response.body;
       if (response?.status === STREAM_CLOSED_STATUS) {
         throw new LinkError('offline', 'the desktop closed the stream');

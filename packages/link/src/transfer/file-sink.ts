@@ -95,7 +95,9 @@ export async function openFileSink(options: FileSinkOptions): Promise<FileSink> 
         staging.sync(completeCount).then(resolve, reject);
       });
     }
-    if (!isClosed) await options.saveCheckpoint({ committedBytes, completeCount });
+    // Before a job's last file, a crash can at worst repeat that file, so it is not worth a wait.
+    const isLastFile = completeCount === files.length && completeCount - publishedCount === 1;
+    if (!isClosed && !isLastFile) await options.saveCheckpoint({ committedBytes, completeCount });
   }
 
   async function runFlush() {

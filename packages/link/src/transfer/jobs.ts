@@ -53,7 +53,10 @@ export function createJobs(
       record.transferredBytes = Math.max(record.transferredBytes, transferredBytes);
     },
     endJob(record, status, error = null) {
-      if (finishJob(record, { status, error })) context.reportOutcome(record);
+      if (isFinalStatus(record.status)) return;
+      // The peer hears first, because listeners may write to a database.
+      context.reportOutcome({ ...record, status, error });
+      finishJob(record, { status, error });
     },
     reportOutcome({ id, revision, status, error }) {
       if (isFinalStatus(status)) peer.send(endEvent, { id, revision, status, error });
@@ -68,9 +71,8 @@ export function createJobs(
   const getRunner = (record: JobRecord): JobRunner => (record.isOutgoing ? sender : receiver);
   const listActiveRecords = () => table.list().filter(({ status }) => !isFinalStatus(status));
 
-  /** Returns false when the job had already ended. */
-  function finishJob(record: JobRecord, outcome: Pick<JobRecord, 'status' | 'error'>): boolean {
-    if (isFinalStatus(record.status)) return false;
+  function finishJob(record: JobRecord, outcome: Pick<JobRecord, 'status' | 'error'>) {
+    if (isFinalStatus(record.status)) return;
     logger.log('transfer.end', { status: outcome.status, error: outcome.error ?? 'none' });
     Object.assign(record, outcome);
     const cleanUp = getRunner(record)
@@ -84,7 +86,6 @@ export function createJobs(
     for (const { id } of finishedJobs.slice(MAX_FINISHED_JOB_COUNT)) {
       if (id !== record.id) runInBackground(logger, 'transfer.remove', removeJob(id));
     }
-    return true;
   }
 
   async function removeJob(id: string) {

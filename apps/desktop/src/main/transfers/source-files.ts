@@ -1,11 +1,12 @@
 import type { Stats } from 'node:fs';
-import { open, readdir, stat } from 'node:fs/promises';
+import { readdir, stat } from 'node:fs/promises';
 import { basename, join, resolve } from 'node:path';
 import type { FileVersion, SourceFile } from '@nearside/link/transfer';
 import { LinkError } from '@nearside/protocol';
 import { MAX_JOB_FILE_COUNT } from '@nearside/protocol/features/transfer';
 import mime from 'mime';
 import { throwReadError } from './file-errors';
+import { readRange, withDescriptor } from './file-ranges';
 
 function toVersion({ size, mtimeMs }: Stats): FileVersion {
   return { size, modifiedAt: Math.round(mtimeMs) };
@@ -19,26 +20,10 @@ export function getMimeType(name: string): string {
   return mime.getType(name) ?? 'application/octet-stream';
 }
 
-export async function readFileRange(
-  path: string,
-  offset: number,
-  length: number,
-): Promise<Uint8Array> {
-  const file = await open(path).catch(throwReadError);
-  try {
-    const bytes = Buffer.allocUnsafe(length);
-    let count = 0;
-    while (count < length) {
-      const { bytesRead } = await file
-        .read(bytes, count, length - count, offset + count)
-        .catch(throwReadError);
-      if (bytesRead === 0) break;
-      count += bytesRead;
-    }
-    return bytes.subarray(0, count);
-  } finally {
-    await file.close();
-  }
+export function readFileRange(path: string, offset: number, length: number): Promise<Uint8Array> {
+  return withDescriptor(path, 'r', (descriptor) => readRange(descriptor, offset, length)).catch(
+    throwReadError,
+  );
 }
 
 /**

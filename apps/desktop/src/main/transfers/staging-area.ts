@@ -1,23 +1,12 @@
-import { constants } from 'node:fs';
-import { mkdir, open, rename, rm, stat, statfs, utimes, type FileHandle } from 'node:fs/promises';
+import { constants, fdatasync } from 'node:fs';
+import { mkdir, rename, rm, stat, statfs, utimes } from 'node:fs/promises';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 import { getNumberedName, type PublishTarget, type StagingArea } from '@nearside/link/transfer';
 import { LinkError } from '@nearside/protocol';
 import { hasErrorCode } from '../storage/files';
 import { throwWriteError } from './file-errors';
-
-async function withFile(
-  path: string,
-  flags: string | number,
-  action: (file: FileHandle) => Promise<void>,
-) {
-  const file = await open(path, flags);
-  try {
-    await action(file);
-  } finally {
-    await file.close();
-  }
-}
+import { withDescriptor, writeRange } from './file-ranges';
 
 /** Calls `create` with `name`, then with numbered names, until one does not exist. */
 async function createWithFreeName(
@@ -74,7 +63,7 @@ export function createStagingArea(
     const parent = await createDirectories(getRoot(target), target.directories);
     // A rename overwrites, so the name is first claimed with an exclusive create.
     const name = await createWithFreeName(target.name, (free) =>
-      withFile(join(parent, free), 'wx', async () => {}),
+      withDescriptor(join(parent, free), 'wx', async () => {}),
     );
     const uri = join(parent, name);
     await rename(getPath(fileIndex), uri).catch(async (error: unknown) => {
@@ -88,14 +77,11 @@ export function createStagingArea(
     prepare: (byteCount) => prepare(byteCount).catch(throwWriteError),
     publish: (fileIndex, target) => publish(fileIndex, target).catch(throwWriteError),
     write: (fileIndex, offset, bytes) =>
-      withFile(getPath(fileIndex), constants.O_WRONLY | constants.O_CREAT, async (file) => {
-        for (let count = 0; count < bytes.length;) {
-          count += (await file.write(bytes, count, bytes.length - count, offset + count))
-            .bytesWritten;
-        }
-      }).catch(throwWriteError),
+      withDescriptor(getPath(fileIndex), constants.O_WRONLY | constants.O_CREAT, (descriptor) =>
+        writeRange(descriptor, offset, bytes),
+      ).catch(throwWriteError),
     sync: (fileIndex) =>
-      withFile(getPath(fileIndex), 'r+', (file) => file.datasync()).catch(throwWriteError),
+      withDescriptor(getPath(fileIndex), 'r+', promisify(fdatasync)).catch(throwWriteError),
     getSize: (fileIndex) =>
       stat(getPath(fileIndex)).then(
         ({ size }) => size,

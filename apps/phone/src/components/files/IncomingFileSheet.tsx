@@ -38,7 +38,7 @@ export function IncomingFileSheet() {
     <Sheet
       key={job.id}
       icon="laptop-outline"
-      title={`${senderName} wants to send ${formatFileCount(job.fileCount)}`}
+      title={`Save ${formatFileCount(job.fileCount)} from ${senderName}?`}
       message={describeDestination(job)}
       onClose={decline}
       actions={[

@@ -1,12 +1,10 @@
-import { runInBackground, type Logger } from '@nearside/link';
-import {
-  canRetryJob,
-  getJobTitle,
-  isFinalStatus,
-  type TransferJob,
-  type TransferJobs,
-} from '@nearside/link/transfer';
-import type { Activity, ActivityAction, ActivityEntry } from '../../runtime/activity';
+import { runInBackground, type Unsubscribe } from '@nearside/link';
+import { canRetryJob, getJobTitle, isFinalStatus, type TransferJob } from '@nearside/link/transfer';
+import type { ActivityAction, ActivityEntry } from '../../runtime/activity';
+import type { Computer, FeatureContext } from '../../runtime/context';
+
+/** A job that ends within this time costs one database write instead of three. */
+const SAVE_DELAY_MS = 100;
 
 function listActions(job: TransferJob): ActivityAction[] {
   if (!isFinalStatus(job.status)) return ['cancel'];
@@ -27,19 +25,33 @@ function toEntry(job: TransferJob): ActivityEntry {
 }
 
 /** Shows each job as one Activity entry. Progress alone is never written to the database. */
-export function mirrorJobsToActivity(jobs: TransferJobs, activity: Activity, logger: Logger): void {
-  const savedEntries = new Map<string, string>();
+export function mirrorJobsToActivity(
+  { activity, logger, services }: FeatureContext,
+  { peer, transfers }: Computer,
+): void {
+  const activeJobs = new Map<string, { json: string; cancelSave: Unsubscribe }>();
 
-  jobs.onChange((job) => {
+  transfers.jobs.onChange((job) => {
     const { id, progress } = job;
     const entry = toEntry(job);
     const json = JSON.stringify(entry);
-    if (savedEntries.get(id) === json) {
+    const previous = activeJobs.get(id);
+    if (previous?.json === json) {
       activity.setProgress(id, { progress, bytesPerSecond: job.bytesPerSecond ?? undefined });
-    } else {
-      runInBackground(logger, 'activity.save', activity.save({ ...entry, progress }));
+      return;
     }
-    if (isFinalStatus(job.status)) savedEntries.delete(id);
-    else savedEntries.set(id, json);
+
+    previous?.cancelSave();
+    const save = () =>
+      runInBackground(logger, 'activity.save', activity.save({ ...entry, progress }));
+    if (isFinalStatus(job.status)) {
+      activeJobs.delete(id);
+      save();
+    } else {
+      activeJobs.set(id, { json, cancelSave: services.scheduler.schedule(SAVE_DELAY_MS, save) });
+    }
   });
+
+  // The next start publishes each unfinished job again.
+  peer.onDispose(() => activeJobs.forEach(({ cancelSave }) => cancelSave()));
 }

@@ -9,14 +9,16 @@ import { watchOffers } from './offers';
 
 /** Sends and receives files, and presents the jobs of every transfer kind to the user. */
 export function createFilesFeature(context: FeatureContext) {
-  const { activity, logger } = context;
+  const { activity } = context;
   const { files } = context.services;
   const jobsByPairingId = new Map<string, TransferJobs>();
 
-  context.onComputer(({ peer, transfers: { jobs } }) => {
+  context.onComputer((computer) => {
+    const { peer } = computer;
+    const { jobs } = computer.transfers;
     jobsByPairingId.set(peer.pairingId, jobs);
     peer.onDispose(() => void jobsByPairingId.delete(peer.pairingId));
-    mirrorJobsToActivity(jobs, activity, logger);
+    mirrorJobsToActivity(context, computer);
     jobs.registerKind(fileTransfer, {
       reviewOffer: ({ isDrag }) =>
         isDrag && peer.store.getState().profile?.isModelSupported ? 'accept' : 'ask',
