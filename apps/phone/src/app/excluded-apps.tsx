@@ -1,0 +1,1 @@
+export { ExcludedAppsScreen as default } from '../components/notifications/ExcludedAppsScreen';
