@@ -86,6 +86,23 @@ test('an object store error fails the job on both devices', async () => {
   });
 });
 
+test('a relay transfer outlasts a lost connection', async () => {
+  const { phone, createSource, send, waitForJobs, getPhonePeer, getJobs } =
+    await startTransferDevices(ON_RELAY);
+  vi.spyOn(getPhonePeer().getDataPath().objectStore, 'put').mockImplementationOnce(async () => {
+    phone.network.setConnection('none');
+    throw new LinkError('unavailable');
+  });
+  const id = await send('toPc', [await createSource('a.txt', 'a')]);
+  await expect.poll(() => phone.network.getState().type).toBe('none');
+  await expect
+    .poll(async () => (await getJobs(id)).onPhone.status, { timeout: 15_000 })
+    .toBe('queued');
+
+  phone.network.setConnection('otherNetwork');
+  await waitForJobs(id, { status: 'done' });
+});
+
 test('content crosses the relay in both directions and leaves no object', async () => {
   const devices = await startTransferDevices(ON_RELAY);
   const { phone, desktop } = createContentExchanges(devices);

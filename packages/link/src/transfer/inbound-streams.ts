@@ -1,5 +1,5 @@
 import { getErrorCode, LinkError } from '@nearside/protocol';
-import { chunkRequest } from '@nearside/protocol/features/transfer';
+import { chunkRequest, probeRequest } from '@nearside/protocol/features/transfer';
 import type { DataPath } from '../peer/types';
 import { createChunkClient } from './chunk-client';
 import { assertNotAborted, forEachChunk } from './chunks';
@@ -21,6 +21,7 @@ export function createStreamReceiver(context: JobContext): (inbound: InboundStre
   const { peer, lan, scheduler } = context;
   const relayHandlers = new Map<string, (offset: number) => Promise<void>>();
 
+  peer.handle(probeRequest, () => ({}));
   peer.handle(chunkRequest, async ({ streamId, offset }) => {
     const receiveChunk = relayHandlers.get(streamId);
     if (!receiveChunk) throw new LinkError('offline', 'the stream is closed');
@@ -47,13 +48,14 @@ export function createStreamReceiver(context: JobContext): (inbound: InboundStre
     };
 
     if (path.route === 'relay') {
-      const receiveChunk = async (offset: number) => {
+      relayHandlers.set(stream.id, async (offset) => {
         const refusal = context.getRelayRefusal();
         if (refusal) throw new LinkError(refusal);
+        // The sender judges a missing object, because it deletes those of an attempt that it abandons.
         const sealed = await path.objectStore.get(getObjectKey(stream.id, offset));
-        await writeChunk(offset, await stream.open('chunk', offset, sealed));
-      };
-      relayHandlers.set(stream.id, (offset) => receiveChunk(offset).catch(reportAndRethrow));
+        const bytes = await stream.open('chunk', offset, sealed);
+        await writeChunk(offset, bytes).catch(reportAndRethrow);
+      });
       signal.addEventListener('abort', () => relayHandlers.delete(stream.id));
     } else if (lan.role === 'desktop') {
       const stopUploads = lan.server.acceptUploads(stream, (offset, bytes) =>

@@ -30,6 +30,7 @@ export const jobRecordSchema = z.object({
   isDrag: z.boolean().default(false),
 
   // The sender's fields. `sources` is empty once the job is done.
+  areSourcesReleased: z.boolean().default(false),
   sources: z.array(fileEntrySchema.extend({ uri: z.string() })).default([]),
 
   // The receiver's fields. `files` is empty until the offer arrives, and after the job has ended.

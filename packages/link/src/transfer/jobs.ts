@@ -12,6 +12,7 @@ import type { Peer } from '../peer/types';
 import { MAX_CHUNKS_IN_FLIGHT } from './chunks';
 import type { ContentExchange } from './content-types';
 import { getStartRefusal, type JobContext, type JobRunner } from './job-context';
+import { createJobHistory } from './job-history';
 import { canRetryJob, isFinalStatus, type JobRecord } from './job-record';
 import { createJobTable } from './job-table';
 import { watchJobTimeouts } from './job-timeouts';
@@ -20,7 +21,6 @@ import { createReceiver } from './receiver';
 import { assertFileCount, createSender } from './sender';
 import type { TransferServices } from './types';
 
-const MAX_FINISHED_JOB_COUNT = 500;
 const FEATURE_REFUSALS: (ErrorCode | null)[] = ['feature_disabled', 'permission_needed'];
 
 export function createJobs(
@@ -28,7 +28,7 @@ export function createJobs(
   services: TransferServices,
   content: ContentExchange,
 ): TransferJobs {
-  const { logger, scheduler, storage } = services;
+  const { logger, scheduler } = services;
   const table = createJobTable(peer, services);
   const kinds = new Map<TransferKindName, TransferKind>();
   const availableKinds = new Map<TransferKindName, TransferKind>();
@@ -65,7 +65,8 @@ export function createJobs(
   const sender = createSender(context);
   const receiver = createReceiver(context);
   const stopTimeouts = watchJobTimeouts(context, () => lastChunkTime);
-  const loading = table.load();
+  const history = createJobHistory(context);
+  const loading = table.load().then(() => history.prune());
   runInBackground(logger, 'transfer.load', loading);
 
   const getRunner = (record: JobRecord): JobRunner => (record.isOutgoing ? sender : receiver);
@@ -81,18 +82,7 @@ export function createJobs(
     cleanUps.add(cleanUp);
     runInBackground(logger, 'transfer.cleanUp', cleanUp);
     table.update(record);
-
-    const finishedJobs = table.store.getState().jobs.filter(({ status }) => isFinalStatus(status));
-    for (const { id } of finishedJobs.slice(MAX_FINISHED_JOB_COUNT)) {
-      if (id !== record.id) runInBackground(logger, 'transfer.remove', removeJob(id));
-    }
-  }
-
-  async function removeJob(id: string) {
-    const record = table.get(id);
-    if (!record || !isFinalStatus(record.status)) return;
-    await table.remove(id);
-    for (const { uri } of record.sources) await storage.releaseSource(uri);
+    history.prune(record.id);
   }
 
   function suspendJob(kind: TransferKind, record: JobRecord) {
@@ -166,7 +156,7 @@ export function createJobs(
     stopTimeouts();
     await table.close();
     if (reason === 'unpaired')
-      await Promise.allSettled(table.list().map(({ id }) => removeJob(id)));
+      await Promise.allSettled(table.list().map(({ id }) => history.remove(id)));
   });
 
   /** Runs `action` unless the job is gone. A stale control in a UI thereby does nothing. */
@@ -205,6 +195,6 @@ export function createJobs(
       const job = table.store.getState().jobs.find(({ id }) => id === record.id);
       if (job && canRetryJob(job, peer.localRole)) getRunner(record).retry(record);
     }),
-    remove: (id) => runInBackground(logger, 'transfer.remove', removeJob(id)),
+    remove: (id) => runInBackground(logger, 'transfer.remove', history.remove(id)),
   };
 }

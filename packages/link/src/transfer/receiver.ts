@@ -89,7 +89,8 @@ export function createReceiver(context: JobContext): Receiver {
       record.fileCount === 1 ? [{ size: record.bytes }] : [],
     );
     if (refusal) context.endJob(record, 'failed', refusal);
-    else resume(record);
+    else if (context.peer.getDataPath()) resume(record);
+    else table.update(record, { error: 'offline' });
   }
 
   function createRecord(kind: TransferKind, fields: Partial<JobRecord>): JobRecord {

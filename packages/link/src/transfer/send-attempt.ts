@@ -1,7 +1,8 @@
-import { getErrorCode, LinkError, MINUTE_MS, parseErrorCode } from '@nearside/protocol';
+import { getErrorCode, LinkError, MINUTE_MS, parseErrorCode, SECOND_MS } from '@nearside/protocol';
 import {
   chunkRequest,
   MAX_INLINE_FILE_COUNT,
+  probeRequest,
   type FileEntry,
   type TransferKind,
 } from '@nearside/protocol/features/transfer';
@@ -15,6 +16,7 @@ import type { JobRecord } from './job-record';
 import { createTicket, getObjectKey, openStream, type ChunkWriter, type Stream } from './stream';
 
 const REQUEST_TIMEOUT_MS = 2 * MINUTE_MS;
+const PROBE_TIMEOUT_MS = 10 * SECOND_MS;
 
 /** Leaves out each source's `uri`, which stays on this device. */
 export function listFileEntries({ sources }: JobRecord): FileEntry[] {
@@ -27,7 +29,7 @@ function createRelayUpload(
   stream: Stream,
   signal: AbortSignal,
 ): ChunkWriter {
-  return async (offset, bytes) => {
+  const upload: ChunkWriter = async (offset, bytes) => {
     // The phone can move from Wi-Fi to mobile data within one relay session.
     const refusal = context.getRelayRefusal();
     if (refusal) throw new LinkError(refusal);
@@ -43,6 +45,15 @@ function createRelayUpload(
       runInBackground(context.logger, 'transfer.deleteObject', objectStore.delete(key));
     }
   };
+
+  return (offset, bytes) =>
+    upload(offset, bytes).catch(async (error: unknown) => {
+      // Without a connection the probe rejects, and its error lets the job wait instead of fail.
+      if (getErrorCode(error) === 'unavailable') {
+        await context.peer.request(probeRequest, {}, { signal, timeoutMs: PROBE_TIMEOUT_MS });
+      }
+      throw error;
+    });
 }
 
 /**

@@ -67,7 +67,8 @@ export function createSender(context: JobContext): Sender {
   function start(kind: TransferKind, record: JobRecord) {
     const refusal = getStartRefusal(context, kind, record.sources);
     if (refusal) context.endJob(record, 'failed', refusal);
-    else resume(record);
+    else if (context.peer.getDataPath()) resume(record);
+    else table.update(record, { error: 'offline' });
   }
 
   function send(kind: TransferKind, key: JobKey, sources: SourceFile[], isDrag: boolean) {

@@ -143,6 +143,15 @@ export const chunkRequest = defineRequest({
   isIdempotent: true,
 });
 
+/** Tells a failure of the object store from a lost connection, which a job outlasts. */
+export const probeRequest = defineRequest({
+  type: 'transfer.probe',
+  feature: null,
+  params: z.object({}),
+  result: z.object({}),
+  isIdempotent: true,
+});
+
 /** The receiver is ready for a new offer, or for the outcome if the job has ended. */
 export const readyEvent = defineEvent({
   type: 'transfer.ready',

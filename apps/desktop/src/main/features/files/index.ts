@@ -1,8 +1,13 @@
 import { createReadStream } from 'node:fs';
 import { isAbsolute } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { setTimeout as sleep } from 'node:timers/promises';
-import { formatFileCount, getJobTitle, type TransferJob } from '@nearside/link/transfer';
+import {
+  formatFileCount,
+  getJobTitle,
+  isFinalStatus,
+  type TransferJob,
+  type TransferJobs,
+} from '@nearside/link/transfer';
 import { LinkError } from '@nearside/protocol';
 import { fileTransfer } from '@nearside/protocol/features/files';
 import { MAX_JOB_FILE_COUNT } from '@nearside/protocol/features/transfer';
@@ -30,6 +35,21 @@ const shortenJob = (job: TransferJob): TransferJob => ({
   ...job,
   savedFiles: job.savedFiles.slice(0, 1),
 });
+
+/** Resolves when the job ends, or after `POLL_TIMEOUT_MS`. */
+function waitForEnd(jobs: TransferJobs, id: string): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(finish, POLL_TIMEOUT_MS);
+    const unsubscribe = jobs.onChange(
+      (job) => job.id === id && isFinalStatus(job.status) && finish(),
+    );
+    function finish() {
+      clearTimeout(timer);
+      unsubscribe();
+      resolve();
+    }
+  });
+}
 
 function announceReceivedFiles({ alerts }: DesktopContext, { peer }: Phone, job: TransferJob) {
   if (job.kind !== 'file' || job.direction !== 'toPc' || job.status !== 'done') return;
@@ -85,8 +105,9 @@ export function createFilesFeature(context: DesktopContext) {
     getJob: jobProcedure.query(({ input }) => getJob(input)),
     /** Answers as soon as the job ends, and otherwise with its progress after a moment. */
     pollJob: jobProcedure.query(async ({ input }) => {
-      const endedJob = phones.get(input.pairingId).waitForJob(input.id);
-      return Promise.race([endedJob, sleep(POLL_TIMEOUT_MS).then(() => getJob(input))]);
+      if (!isFinalStatus(getJob(input).status))
+        await waitForEnd(phones.get(input.pairingId), input.id);
+      return getJob(input);
     }),
 
     /** Lets the window refuse a batch before it uploads a copy of it. */
