@@ -28,7 +28,7 @@ export function createCommitment(phoneEphemeralKey: string): string {
 
 /** Shows that the phone knows `secret`: the QR code's pairing secret, or the manual code. */
 export function createProof(secret: string, phonePubKey: string, commitment: string): string {
-  return createDigest(['proof', secret, phonePubKey, commitment]);
+  return createDigest(['code', secret, phonePubKey, commitment]);
 }
 
 /** The ephemeral keys are the nonces, which neither side can choose after seeing the other's. */
