@@ -2,12 +2,16 @@ import type { SimulatedPhone } from '../stand-ins/phone';
 import { loadSampleContacts } from './contacts';
 import { loadSampleMessages } from './messages';
 import { loadSampleApps } from './apps';
+import { loadSampleMedia } from './media';
+import { loadSampleNotifications } from './notifications';
 
 /** Each loader fills one stand-in with fictional content. It runs in Node and in the browser. */
 const SAMPLE_DATA_LOADERS: ((phone: SimulatedPhone) => void | Promise<void>)[] = [
   loadSampleApps,
   loadSampleContacts,
   loadSampleMessages,
+  loadSampleNotifications,
+  loadSampleMedia,
 ];
 
 /** Runs before the runtime starts. */

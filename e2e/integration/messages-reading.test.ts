@@ -151,7 +151,7 @@ describe('alerts', () => {
 
   it('is silent during Do Not Disturb', async () => {
     const { phone, desktop } = await startWithMaya();
-    phone.smsStore.setDoNotDisturb(true);
+    phone.doNotDisturb.setOn(true);
     phone.smsStore.receiveText({ from: MAYA, body: 'Late' });
     await expect
       .poll(() => desktop.services.alertPresenter.shown)

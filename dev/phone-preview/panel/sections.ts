@@ -9,11 +9,15 @@ import { MessagesSection } from './MessagesSection';
 import { FilePickerOverlay, FilesSection } from './FilesSection';
 import { SystemOverlay } from './SystemOverlay';
 import { ScreenSection } from './ScreenSection';
+import { MediaSection } from './MediaSection';
+import { NotificationsSection } from './NotificationsSection';
 
 /** The panel's sections, in the order shown. */
 export const SECTIONS: ComponentType<SectionProps>[] = [
   CameraSection,
   MessagesSection,
+  NotificationsSection,
+  MediaSection,
   FilesSection,
   ScreenSection,
   NetworkSection,

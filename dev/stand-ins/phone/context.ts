@@ -5,6 +5,7 @@ import type { PhoneEnvironment } from './environment';
 import { createLifecycleStandIn } from './lifecycle';
 import { createNetworkStandIn, type Connection } from './network';
 import { createPermissionsStandIn } from './permissions';
+import { createDoNotDisturbStandIn } from './do-not-disturb';
 
 /** The state of a new phone. Stored state takes precedence. */
 export interface PhoneOptions extends Partial<DeviceIdentity> {
@@ -22,6 +23,7 @@ export function createStandInContext(environment: PhoneEnvironment, options: Pho
   return {
     environment,
     lifecycle,
+    doNotDisturb: createDoNotDisturbStandIn(),
     scheduler: createSchedulerStandIn(clock),
     network: createNetworkStandIn(stateStorage, options.connection ?? 'sameNetwork'),
     permissions: createPermissionsStandIn(

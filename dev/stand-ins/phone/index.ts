@@ -14,6 +14,8 @@ import { createSmsStandIns } from './sms';
 import { createFilesStandIn } from '../files/files';
 import { createShareIntakeStandIn } from '../files/share-intake';
 import { createScreenStandIns } from './screen';
+import { createMediaSessionsStandIn } from './media-sessions';
+import { createNotificationListenerStandIn } from './notification-listener';
 
 export type SimulatedPhone = ReturnType<typeof createSimulatedPhone>;
 
@@ -39,6 +41,8 @@ export function createSimulatedPhone(environment: PhoneEnvironment, options: Pho
     shareIntake: createShareIntakeStandIn(),
     contacts: createContactsStandIn(context),
     ...createSmsStandIns(context),
+    notificationListener: createNotificationListenerStandIn(context),
+    mediaSessions: createMediaSessionsStandIn(context),
     ...createScreenStandIns(context),
   } satisfies PhoneServices & Record<string, unknown>;
 }

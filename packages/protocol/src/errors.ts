@@ -49,6 +49,10 @@ const ERROR_TEXTS = {
   mobile_data_needed: 'Picture and group messages need mobile data on the phone',
   picture_unreadable: 'That picture could not be read',
 
+  // Notifications
+  listener_disconnected:
+    'Android is not passing on notifications. On the phone, turn Notification access for Nearside off and on again',
+
   // Transfers
   file_too_large: 'Files can be up to 1 GB each',
   too_many_files: 'You can send up to 20,000 files at a time',

@@ -7,6 +7,7 @@ import { ShareSheet } from './files/ShareSheet';
 import { ScreenConsentSheet } from './screen/ScreenConsentSheet';
 import { AppsDisclosure, ScreenDisclosure } from './screen/ScreenDisclosures';
 import { SharingBanner } from './screen/SharingBanner';
+import { ExcludedAppsRow } from './notifications/ExcludedAppsRow';
 
 export interface QuickActionProps {
   /** The computer that Home shows. */
@@ -31,7 +32,7 @@ export const HOME_BANNERS: ComponentType[] = [SharingBanner];
 export const QUICK_ACTIONS: ComponentType<QuickActionProps>[] = [SendFilesAction];
 
 /** Shown in the Sharing section of Settings. Each renders a `Row` or `SwitchRow`. */
-export const SETTINGS_ROWS: ComponentType[] = [];
+export const SETTINGS_ROWS: ComponentType[] = [ExcludedAppsRow];
 
 /** The `Sheet` that the user must accept before a feature's toggle turns on. */
 export const TOGGLE_DISCLOSURES: Partial<Record<FeatureId, ComponentType<DisclosureProps>>> = {

@@ -4,6 +4,8 @@ import { createMessagesFeature } from './messages';
 import { createFilesFeature } from './files';
 import { createAppsFeature } from './apps';
 import { createScreenFeature } from './screen';
+import { createMediaFeature } from './media';
+import { createNotificationsFeature } from './notifications';
 
 /** Creates every feature. Screens reach the results as `runtime.features`. */
 export async function createFeatures(context: FeatureContext) {
@@ -11,7 +13,10 @@ export async function createFeatures(context: FeatureContext) {
   await createMessagesFeature(context, contacts);
   const screen = createScreenFeature(context);
   createAppsFeature(context, screen);
+  const notifications = await createNotificationsFeature(context);
+  createMediaFeature(context, notifications.excludedApps);
   return {
+    notifications,
     screen,
     files: createFilesFeature(context),
   };

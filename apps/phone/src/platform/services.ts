@@ -14,6 +14,8 @@ import type { ShareIntake } from './share-intake';
 import type { Accessibility } from './accessibility';
 import type { Apps } from './apps';
 import type { ScreenCapture } from './screen-capture';
+import type { MediaSessions } from './media-sessions';
+import type { NotificationListener } from './notification-listener';
 
 /** Everything that the runtime needs from the device. The entry point supplies it. */
 export interface PhoneServices {
@@ -39,4 +41,6 @@ export interface PhoneServices {
   contacts: Contacts;
   smsStore: SmsStore;
   smsRadio: SmsRadio;
+  notificationListener: NotificationListener;
+  mediaSessions: MediaSessions;
 }

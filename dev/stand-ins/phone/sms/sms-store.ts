@@ -46,13 +46,17 @@ function summarizeThread({ id, addresses, messages }: StoredThread): Thread {
   };
 }
 
-export function createSmsStoreStandIn({ permissions, scheduler, environment }: StandInContext) {
+export function createSmsStoreStandIn({
+  permissions,
+  scheduler,
+  environment,
+  doNotDisturb,
+}: StandInContext) {
   const threads = new Map<string, StoredThread>();
   const pictures = new Map<string, StoredPicture>();
   const changed = createSignal();
   let allMessages: Message[] = [];
   let nextId = 1;
-  let isDoNotDisturbOn = false;
 
   const createId = () => String(nextId++);
   const getThreadKey = (addresses: string[]) => [...addresses].sort().join('\n');
@@ -137,7 +141,7 @@ export function createSmsStoreStandIn({ permissions, scheduler, environment }: S
     },
     onChange: changed.subscribe,
     getDefaultSmsPackage: async () => DEFAULT_SMS_PACKAGE,
-    isDoNotDisturbOn: async () => isDoNotDisturbOn,
+    isDoNotDisturbOn: async () => doNotDisturb.isOn(),
   };
 
   return {
@@ -154,9 +158,6 @@ export function createSmsStoreStandIn({ permissions, scheduler, environment }: S
       threads.delete(getThreadKey(addresses));
       allMessages = allMessages.filter((message) => message.threadId !== threadId);
       changed.emit();
-    },
-    setDoNotDisturb(isOn: boolean) {
-      isDoNotDisturbOn = isOn;
     },
   };
 }

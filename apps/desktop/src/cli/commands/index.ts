@@ -2,6 +2,12 @@ import type { CommandDefinition } from '../command';
 import { getStatusCommand } from './get-status';
 import { sendTextCommand } from './send-text';
 import { sendFileCommand } from './send-file';
+import { listNotificationsCommand } from './list-notifications';
 
 /** Every command, in the order of `--help`. */
-export const COMMANDS: CommandDefinition[] = [getStatusCommand, sendTextCommand, sendFileCommand];
+export const COMMANDS: CommandDefinition[] = [
+  getStatusCommand,
+  sendTextCommand,
+  listNotificationsCommand,
+  sendFileCommand,
+];

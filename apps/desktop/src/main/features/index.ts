@@ -4,6 +4,8 @@ import { createMessagesFeature } from './messages';
 import { createFilesFeature } from './files';
 import { createAppsFeature } from './apps';
 import { createScreenFeature } from './screen';
+import { createMediaFeature } from './media';
+import { createNotificationsFeature } from './notifications';
 
 /** Creates every feature. Each key is the name of that feature's router in the API. */
 export function createFeatures(context: DesktopContext) {
@@ -16,5 +18,7 @@ export function createFeatures(context: DesktopContext) {
     files: createFilesFeature(context),
     contacts: contacts.router,
     messages: messages.router,
+    notifications: createNotificationsFeature(context, messages),
+    media: createMediaFeature(context),
   };
 }

@@ -3,6 +3,15 @@ import { messagesUi } from './messages';
 import { filesUi } from './files';
 import { appsUi } from './apps';
 import { screenUi } from './screen';
+import { mediaUi } from './media';
+import { notificationsUi } from './notifications';
 
 /** Every feature's part of the interface. Phone-card items and settings appear in this order. */
-export const FEATURE_UIS: FeatureUi[] = [appsUi, screenUi, messagesUi, filesUi];
+export const FEATURE_UIS: FeatureUi[] = [
+  appsUi,
+  screenUi,
+  messagesUi,
+  notificationsUi,
+  mediaUi,
+  filesUi,
+];

@@ -22,6 +22,8 @@ import { createShareIntake } from './share-intake';
 import { createAccessibility } from './accessibility';
 import { createApps } from './apps';
 import { createScreenCapture } from './screen-capture';
+import { createMediaSessions } from './media-sessions';
+import { createNotificationListener } from './notification-listener';
 
 /** Also runs in a headless start, so no factory may need an activity or a permission. */
 export function createAndroidServices(): AppServices {
@@ -44,6 +46,8 @@ export function createAndroidServices(): AppServices {
     contacts: createContacts(),
     smsStore: createSmsStore(),
     smsRadio: createSmsRadio(),
+    notificationListener: createNotificationListener(),
+    mediaSessions: createMediaSessions(),
     camera: createCamera(),
     haptics: createHaptics(),
     accessibility: createAccessibility(),
