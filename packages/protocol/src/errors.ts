@@ -53,6 +53,16 @@ const ERROR_TEXTS = {
   listener_disconnected:
     'Android is not passing on notifications. On the phone, turn Notification access for Nearside off and on again',
 
+  // Calls
+  call_unavailable: 'Call audio cannot reach the computer over Bluetooth',
+  call_in_progress: 'The phone is already in a call',
+  call_emergency: 'Dial emergency numbers on the phone itself',
+  call_service_code: 'Dial codes with * or # on the phone itself',
+  call_failed: 'The phone did not start the call. Check its screen and its mobile service',
+  call_ended: 'That call has already ended',
+  call_waiting: 'Answer or decline the waiting call first',
+  call_control_failed: 'That did not work from here. Use the phone for this call',
+
   // Transfers
   file_too_large: 'Files can be up to 1 GB each',
   too_many_files: 'You can send up to 20,000 files at a time',
