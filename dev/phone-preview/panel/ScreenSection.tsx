@@ -29,15 +29,18 @@ export function ScreenSection({ phone: { screenCapture, display, accessibility }
   );
 }
 
-/** Android's consent dialog, for the system overlay. */
-export function CaptureConsentCard({ phone: { screenCapture } }: Pick<SectionProps, 'phone'>) {
+/** Android's consent dialog. */
+export function CaptureConsentOverlay({ phone: { screenCapture } }: SectionProps) {
+  if (!useStore(screenCapture.store).isConsentDialogOpen) return null;
   return (
-    <Section title="Android: Share your screen with Nearside?">
-      <Note>Everything on your screen will be visible to Nearside.</Note>
-      <Row>
-        <Button label="Share screen" onClick={() => screenCapture.answerConsent(true)} />
-        <Button label="Cancel" onClick={() => screenCapture.answerConsent(false)} />
-      </Row>
-    </Section>
+    <div className="system-overlay">
+      <Section title="Android: Share your screen with Nearside?">
+        <Note>Everything on your screen will be visible to Nearside.</Note>
+        <Row>
+          <Button label="Share screen" onClick={() => screenCapture.answerConsent(true)} />
+          <Button label="Cancel" onClick={() => screenCapture.answerConsent(false)} />
+        </Row>
+      </Section>
+    </div>
   );
 }
