@@ -8,7 +8,7 @@ import { ShadeSection } from './ShadeSection';
 import { MessagesSection } from './MessagesSection';
 import { FilePickerOverlay, FilesSection } from './FilesSection';
 import { SystemOverlay } from './SystemOverlay';
-import { ScreenSection } from './ScreenSection';
+import { CaptureConsentOverlay, ScreenSection } from './ScreenSection';
 import { MediaSection } from './MediaSection';
 import { NotificationsSection } from './NotificationsSection';
 
@@ -27,4 +27,8 @@ export const SECTIONS: ComponentType<SectionProps>[] = [
 ];
 
 /** What Android draws over the app, from bottom to top. Each renders null while it is closed. */
-export const OVERLAYS: ComponentType<SectionProps>[] = [FilePickerOverlay, SystemOverlay];
+export const OVERLAYS: ComponentType<SectionProps>[] = [
+  FilePickerOverlay,
+  CaptureConsentOverlay,
+  SystemOverlay,
+];
