@@ -9,6 +9,7 @@ import { webImageCodec } from '../stand-ins/images/web-image-codec';
 import { createMemoryDisk } from '../stand-ins/files/memory-disk';
 import { webCipher } from '../stand-ins/files/web-cipher';
 import { createWebSceneEncoder } from '../stand-ins/video/web-scene-encoder';
+import { webImageRenderer } from '../stand-ins/images/web-image-renderer';
 
 export type BrowserEnvironment = Awaited<ReturnType<typeof createBrowserEnvironment>>;
 
@@ -24,6 +25,7 @@ export async function createBrowserEnvironment({ firebase }: PreviewConfig) {
     disk: createMemoryDisk(),
     lan: browserLanClient,
     imageCodec: webImageCodec,
+    imageRenderer: webImageRenderer,
     createSceneEncoder: createWebSceneEncoder,
   } satisfies PhoneEnvironment;
 }

@@ -4,12 +4,14 @@ import { loadSampleMessages } from './messages';
 import { loadSampleApps } from './apps';
 import { loadSampleMedia } from './media';
 import { loadSampleNotifications } from './notifications';
+import { loadSamplePhotos } from './photos';
 
 /** Each loader fills one stand-in with fictional content. It runs in Node and in the browser. */
 const SAMPLE_DATA_LOADERS: ((phone: SimulatedPhone) => void | Promise<void>)[] = [
   loadSampleApps,
   loadSampleContacts,
   loadSampleMessages,
+  loadSamplePhotos,
   loadSampleNotifications,
   loadSampleMedia,
 ];

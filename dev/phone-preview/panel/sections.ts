@@ -11,6 +11,7 @@ import { SystemOverlay } from './SystemOverlay';
 import { CaptureConsentOverlay, ScreenSection } from './ScreenSection';
 import { MediaSection } from './MediaSection';
 import { NotificationsSection } from './NotificationsSection';
+import { PhotosSection } from './PhotosSection';
 
 /** The panel's sections, in the order shown. */
 export const SECTIONS: ComponentType<SectionProps>[] = [
@@ -18,6 +19,7 @@ export const SECTIONS: ComponentType<SectionProps>[] = [
   MessagesSection,
   NotificationsSection,
   MediaSection,
+  PhotosSection,
   FilesSection,
   ScreenSection,
   NetworkSection,

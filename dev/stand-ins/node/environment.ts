@@ -10,6 +10,7 @@ import { nodeImageCodec } from '../images/node-image-codec';
 import { nodeCipher } from '@nearside/desktop/src/main/transfers/node-cipher';
 import { createNodeDisk } from '../files/node-disk';
 import { createFfmpegSceneEncoder } from '../video/ffmpeg-scene-encoder';
+import { nodeImageRenderer } from '../images/node-image-renderer';
 
 export interface NodeEnvironmentOptions {
   /** Holds everything that the phone stores. */
@@ -30,6 +31,7 @@ export function createNodeEnvironment({ directory, clock, createBackend }: NodeE
     cipher: nodeCipher,
     disk: createNodeDisk(directory),
     imageCodec: nodeImageCodec,
+    imageRenderer: nodeImageRenderer,
     createSceneEncoder: createFfmpegSceneEncoder,
   } satisfies PhoneEnvironment;
 }

@@ -5,6 +5,7 @@ import type { ImageCodec } from '../images/raster';
 import type { Cipher } from '@nearside/link/transfer';
 import type { PhoneDisk } from '../files/disk';
 import type { SceneEncoderFactory } from '../video/scene-encoder';
+import type { ImageRenderer } from '../images/image-renderer';
 
 export type StateStorage = Pick<Storage, 'getItem' | 'setItem' | 'removeItem'>;
 
@@ -16,6 +17,7 @@ export interface PhoneEnvironment {
   cipher: Cipher;
   disk: PhoneDisk;
   imageCodec: ImageCodec;
+  imageRenderer: ImageRenderer;
   createSceneEncoder: SceneEncoderFactory;
   /** Real sockets. The network stand-in decides whether traffic reaches them. */
   lan: LanClient;

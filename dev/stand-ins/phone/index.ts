@@ -16,6 +16,7 @@ import { createShareIntakeStandIn } from '../files/share-intake';
 import { createScreenStandIns } from './screen';
 import { createMediaSessionsStandIn } from './media-sessions';
 import { createNotificationListenerStandIn } from './notification-listener';
+import { createPhotoLibraryStandIn } from './photo-library';
 
 export type SimulatedPhone = ReturnType<typeof createSimulatedPhone>;
 
@@ -23,6 +24,7 @@ export type SimulatedPhone = ReturnType<typeof createSimulatedPhone>;
 export function createSimulatedPhone(environment: PhoneEnvironment, options: PhoneOptions = {}) {
   const context = createStandInContext(environment, options);
   const { lifecycle, network, permissions } = context;
+  const files = createFilesStandIn(environment.disk);
 
   return {
     ...context,
@@ -37,7 +39,8 @@ export function createSimulatedPhone(environment: PhoneEnvironment, options: Pho
     camera: createCameraStandIn(permissions),
     haptics: createHapticsStandIn(),
     cipher: environment.cipher,
-    files: createFilesStandIn(environment.disk),
+    files,
+    photoLibrary: createPhotoLibraryStandIn(context, files),
     shareIntake: createShareIntakeStandIn(),
     contacts: createContactsStandIn(context),
     ...createSmsStandIns(context),

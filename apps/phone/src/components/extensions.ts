@@ -8,6 +8,7 @@ import { ScreenConsentSheet } from './screen/ScreenConsentSheet';
 import { AppsDisclosure, ScreenDisclosure } from './screen/ScreenDisclosures';
 import { SharingBanner } from './screen/SharingBanner';
 import { ExcludedAppsRow } from './notifications/ExcludedAppsRow';
+import { PartialAccessBanner } from './photos/PartialAccessBanner';
 
 export interface QuickActionProps {
   /** The computer that Home shows. */
@@ -26,7 +27,7 @@ export interface DisclosureProps {
 export const ROOT_OVERLAYS: ComponentType[] = [ScreenConsentSheet, ShareSheet, IncomingFileSheet];
 
 /** Shown on Home above the computer's card. Each renders a `Banner` or null. */
-export const HOME_BANNERS: ComponentType[] = [SharingBanner];
+export const HOME_BANNERS: ComponentType[] = [SharingBanner, PartialAccessBanner];
 
 /** Shown on Home below the computer's card. Each renders a `QuickAction` or null. */
 export const QUICK_ACTIONS: ComponentType<QuickActionProps>[] = [SendFilesAction];

@@ -6,6 +6,7 @@ import { createAppsFeature } from './apps';
 import { createScreenFeature } from './screen';
 import { createMediaFeature } from './media';
 import { createNotificationsFeature } from './notifications';
+import { createPhotosFeature } from './photos';
 
 /** Creates every feature. Screens reach the results as `runtime.features`. */
 export async function createFeatures(context: FeatureContext) {
@@ -16,6 +17,7 @@ export async function createFeatures(context: FeatureContext) {
   const notifications = await createNotificationsFeature(context);
   createMediaFeature(context, notifications.excludedApps);
   return {
+    photos: createPhotosFeature(context),
     notifications,
     screen,
     files: createFilesFeature(context),

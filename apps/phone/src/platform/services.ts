@@ -16,6 +16,7 @@ import type { Apps } from './apps';
 import type { ScreenCapture } from './screen-capture';
 import type { MediaSessions } from './media-sessions';
 import type { NotificationListener } from './notification-listener';
+import type { PhotoLibrary } from './photo-library';
 
 /** Everything that the runtime needs from the device. The entry point supplies it. */
 export interface PhoneServices {
@@ -37,6 +38,7 @@ export interface PhoneServices {
   screenCapture: ScreenCapture;
   cipher: Cipher;
   files: Files;
+  photoLibrary: PhotoLibrary;
   shareIntake: ShareIntake;
   contacts: Contacts;
   smsStore: SmsStore;

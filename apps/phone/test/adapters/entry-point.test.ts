@@ -24,6 +24,11 @@ jest.mock('expo-crypto', () => ({
 jest.mock('expo-notifications', () =>
   jest.requireActual('./native-module-mock').createNativeModuleMock(),
 );
+jest.mock('expo-media-library', () => ({
+  getPermissionsAsync: async () => ({ accessPrivileges: 'none' }),
+}));
+jest.mock('expo-image', () => ({}));
+jest.mock('expo-image-manipulator', () => ({}));
 jest.mock('expo-sqlite', () => ({
   async openDatabaseAsync() {
     const database = new (jest.requireActual('node-sqlite3-wasm').Database)();

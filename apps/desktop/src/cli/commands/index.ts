@@ -3,6 +3,8 @@ import { getStatusCommand } from './get-status';
 import { sendTextCommand } from './send-text';
 import { sendFileCommand } from './send-file';
 import { listNotificationsCommand } from './list-notifications';
+import { listPhotosCommand } from './list-photos';
+import { pullPhotoCommand } from './pull-photo';
 
 /** Every command, in the order of `--help`. */
 export const COMMANDS: CommandDefinition[] = [
@@ -10,4 +12,6 @@ export const COMMANDS: CommandDefinition[] = [
   sendTextCommand,
   listNotificationsCommand,
   sendFileCommand,
+  listPhotosCommand,
+  pullPhotoCommand,
 ];

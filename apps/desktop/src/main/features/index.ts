@@ -6,6 +6,7 @@ import { createAppsFeature } from './apps';
 import { createScreenFeature } from './screen';
 import { createMediaFeature } from './media';
 import { createNotificationsFeature } from './notifications';
+import { createPhotosFeature } from './photos';
 
 /** Creates every feature. Each key is the name of that feature's router in the API. */
 export function createFeatures(context: DesktopContext) {
@@ -14,6 +15,7 @@ export function createFeatures(context: DesktopContext) {
   const apps = createAppsFeature(context);
   createScreenFeature(context, apps);
   return {
+    photos: createPhotosFeature(context),
     apps: apps.router,
     files: createFilesFeature(context),
     contacts: contacts.router,

@@ -24,6 +24,7 @@ import { createApps } from './apps';
 import { createScreenCapture } from './screen-capture';
 import { createMediaSessions } from './media-sessions';
 import { createNotificationListener } from './notification-listener';
+import { createPhotoLibrary } from './photo-library';
 
 /** Also runs in a headless start, so no factory may need an activity or a permission. */
 export function createAndroidServices(): AppServices {
@@ -42,6 +43,7 @@ export function createAndroidServices(): AppServices {
     notifier: createNotifier(),
     cipher: expoCipher,
     files: createFiles(),
+    photoLibrary: createPhotoLibrary(),
     shareIntake: createShareIntake(),
     contacts: createContacts(),
     smsStore: createSmsStore(),

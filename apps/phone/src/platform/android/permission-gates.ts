@@ -7,12 +7,17 @@ export interface PermissionGate {
   request(): Promise<void>;
 }
 
-/** `names` lack the `android.permission.` prefix. The gate is open when `all` or `any` are granted. */
+/**
+ * Names lack the `android.permission.` prefix. The gate is open when `all` or `any` of `names` are
+ * granted. `optionalNames` are requested with them and do not affect the status.
+ */
 export function createRuntimeGate(
   names: string[],
   quantifier: 'all' | 'any' = 'all',
+  optionalNames: string[] = [],
 ): PermissionGate {
-  const fullNames = names.map((name) => `android.permission.${name}`);
+  const getFullName = (name: string) => `android.permission.${name}`;
+  const fullNames = names.map(getFullName);
 
   async function getStatus(): Promise<PermissionStatus> {
     const statuses = await NearsidePermissions.getRuntimeStatuses(fullNames);
@@ -27,7 +32,9 @@ export function createRuntimeGate(
     async request() {
       // A dismissed prompt also reads as blocked, so the prompt is always tried first.
       const wasBlocked = (await getStatus()) === 'blocked';
-      await NearsidePermissions.requestRuntimePermissions(fullNames);
+      await NearsidePermissions.requestRuntimePermissions(
+        [...names, ...optionalNames].map(getFullName),
+      );
       if (wasBlocked && (await getStatus()) === 'blocked')
         await NearsidePermissions.openAppSettings();
     },

@@ -25,7 +25,7 @@ export function createPermissions(): Permissions {
     ),
     contacts: createRuntimeGate(['READ_CONTACTS']),
     notificationAccess: createSettingsGate('notificationListener'),
-    photos: createRuntimeGate(listPhotoPermissions(), 'any'),
+    photos: createRuntimeGate(listPhotoPermissions(), 'any', ['ACCESS_MEDIA_LOCATION']),
     // Android grants BLUETOOTH at installation.
     bluetooth: requireHardware(
       'bluetooth',
