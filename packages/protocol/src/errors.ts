@@ -89,6 +89,7 @@ const ERROR_TEXTS = {
   clipboard_empty: 'Copy some text or an image first',
   clipboard_sensitive: 'What you copied is marked as private, so it was not sent',
   clipboard_too_large: 'Too large for the clipboard. Text can be up to 100 KB, an image up to 5 MB',
+  clipboard_superseded: 'Something newer was copied on the other device',
   clipboard_unavailable: 'Nearside cannot use the clipboard on the computer',
   link_invalid: 'Not a web address. Only http and https links can be sent',
   link_too_long: 'Too long. A link can have up to 8,000 characters',
