@@ -12,6 +12,8 @@ import { CaptureConsentOverlay, ScreenSection } from './ScreenSection';
 import { MediaSection } from './MediaSection';
 import { NotificationsSection } from './NotificationsSection';
 import { PhotosSection } from './PhotosSection';
+import { BatterySection } from './BatterySection';
+import { RingerSection } from './RingerSection';
 
 /** The panel's sections, in the order shown. */
 export const SECTIONS: ComponentType<SectionProps>[] = [
@@ -22,6 +24,8 @@ export const SECTIONS: ComponentType<SectionProps>[] = [
   PhotosSection,
   FilesSection,
   ScreenSection,
+  RingerSection,
+  BatterySection,
   NetworkSection,
   DeviceSection,
   ShadeSection,

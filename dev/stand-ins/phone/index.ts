@@ -17,6 +17,8 @@ import { createScreenStandIns } from './screen';
 import { createMediaSessionsStandIn } from './media-sessions';
 import { createNotificationListenerStandIn } from './notification-listener';
 import { createPhotoLibraryStandIn } from './photo-library';
+import { createRingerStandIn } from './ringer';
+import { createStatusMonitorStandIn } from './status-monitor';
 
 export type SimulatedPhone = ReturnType<typeof createSimulatedPhone>;
 
@@ -43,6 +45,8 @@ export function createSimulatedPhone(environment: PhoneEnvironment, options: Pho
     photoLibrary: createPhotoLibraryStandIn(context, files),
     shareIntake: createShareIntakeStandIn(),
     contacts: createContactsStandIn(context),
+    statusMonitor: createStatusMonitorStandIn(context),
+    ringer: createRingerStandIn(context),
     ...createSmsStandIns(context),
     notificationListener: createNotificationListenerStandIn(context),
     mediaSessions: createMediaSessionsStandIn(context),

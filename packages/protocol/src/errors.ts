@@ -94,6 +94,9 @@ const ERROR_TEXTS = {
   link_invalid: 'Not a web address. Only http and https links can be sent',
   link_too_long: 'Too long. A link can have up to 8,000 characters',
   no_browser: 'No app can open this link',
+
+  // Find my phone
+  alarms_muted: 'The phone cannot ring, because its Do Not Disturb mode blocks alarms',
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_TEXTS;

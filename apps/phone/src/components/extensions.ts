@@ -9,6 +9,7 @@ import { AppsDisclosure, ScreenDisclosure } from './screen/ScreenDisclosures';
 import { SharingBanner } from './screen/SharingBanner';
 import { ExcludedAppsRow } from './notifications/ExcludedAppsRow';
 import { PartialAccessBanner } from './photos/PartialAccessBanner';
+import { RingingSheet } from './ring/RingingSheet';
 
 export interface QuickActionProps {
   /** The computer that Home shows. */
@@ -24,7 +25,12 @@ export interface DisclosureProps {
 }
 
 /** Mounted above every screen. Each renders a `Sheet` or null. */
-export const ROOT_OVERLAYS: ComponentType[] = [ScreenConsentSheet, ShareSheet, IncomingFileSheet];
+export const ROOT_OVERLAYS: ComponentType[] = [
+  ScreenConsentSheet,
+  ShareSheet,
+  IncomingFileSheet,
+  RingingSheet,
+];
 
 /** Shown on Home above the computer's card. Each renders a `Banner` or null. */
 export const HOME_BANNERS: ComponentType[] = [SharingBanner, PartialAccessBanner];

@@ -7,6 +7,8 @@ import { createScreenFeature } from './screen';
 import { createMediaFeature } from './media';
 import { createNotificationsFeature } from './notifications';
 import { createPhotosFeature } from './photos';
+import { createRingFeature } from './ring';
+import { createStatusFeature } from './status';
 
 /** Creates every feature. Screens reach the results as `runtime.features`. */
 export async function createFeatures(context: FeatureContext) {
@@ -16,7 +18,9 @@ export async function createFeatures(context: FeatureContext) {
   createAppsFeature(context, screen);
   const notifications = await createNotificationsFeature(context);
   createMediaFeature(context, notifications.excludedApps);
+  createStatusFeature(context);
   return {
+    ring: await createRingFeature(context),
     photos: createPhotosFeature(context),
     notifications,
     screen,

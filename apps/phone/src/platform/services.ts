@@ -17,6 +17,8 @@ import type { ScreenCapture } from './screen-capture';
 import type { MediaSessions } from './media-sessions';
 import type { NotificationListener } from './notification-listener';
 import type { PhotoLibrary } from './photo-library';
+import type { Ringer } from './ringer';
+import type { StatusMonitor } from './status-monitor';
 
 /** Everything that the runtime needs from the device. The entry point supplies it. */
 export interface PhoneServices {
@@ -43,6 +45,8 @@ export interface PhoneServices {
   contacts: Contacts;
   smsStore: SmsStore;
   smsRadio: SmsRadio;
+  statusMonitor: StatusMonitor;
+  ringer: Ringer;
   notificationListener: NotificationListener;
   mediaSessions: MediaSessions;
 }

@@ -5,6 +5,7 @@ import { sendFileCommand } from './send-file';
 import { listNotificationsCommand } from './list-notifications';
 import { listPhotosCommand } from './list-photos';
 import { pullPhotoCommand } from './pull-photo';
+import { ringPhoneCommand } from './ring-phone';
 
 /** Every command, in the order of `--help`. */
 export const COMMANDS: CommandDefinition[] = [
@@ -14,4 +15,5 @@ export const COMMANDS: CommandDefinition[] = [
   sendFileCommand,
   listPhotosCommand,
   pullPhotoCommand,
+  ringPhoneCommand,
 ];

@@ -7,6 +7,8 @@ import { createScreenFeature } from './screen';
 import { createMediaFeature } from './media';
 import { createNotificationsFeature } from './notifications';
 import { createPhotosFeature } from './photos';
+import { createRingFeature } from './ring';
+import { createStatusFeature } from './status';
 
 /** Creates every feature. Each key is the name of that feature's router in the API. */
 export function createFeatures(context: DesktopContext) {
@@ -20,6 +22,8 @@ export function createFeatures(context: DesktopContext) {
     files: createFilesFeature(context),
     contacts: contacts.router,
     messages: messages.router,
+    status: createStatusFeature(context),
+    ring: createRingFeature(context),
     notifications: createNotificationsFeature(context, messages),
     media: createMediaFeature(context),
   };

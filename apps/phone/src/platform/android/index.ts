@@ -25,6 +25,8 @@ import { createScreenCapture } from './screen-capture';
 import { createMediaSessions } from './media-sessions';
 import { createNotificationListener } from './notification-listener';
 import { createPhotoLibrary } from './photo-library';
+import { createRinger } from './ringer';
+import { createStatusMonitor } from './status-monitor';
 
 /** Also runs in a headless start, so no factory may need an activity or a permission. */
 export function createAndroidServices(): AppServices {
@@ -48,6 +50,8 @@ export function createAndroidServices(): AppServices {
     contacts: createContacts(),
     smsStore: createSmsStore(),
     smsRadio: createSmsRadio(),
+    statusMonitor: createStatusMonitor(),
+    ringer: createRinger(),
     notificationListener: createNotificationListener(),
     mediaSessions: createMediaSessions(),
     camera: createCamera(),
