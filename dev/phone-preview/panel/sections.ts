@@ -14,6 +14,7 @@ import { NotificationsSection } from './NotificationsSection';
 import { PhotosSection } from './PhotosSection';
 import { BatterySection } from './BatterySection';
 import { RingerSection } from './RingerSection';
+import { ReaderSection } from './ReaderSection';
 
 /** The panel's sections, in the order shown. */
 export const SECTIONS: ComponentType<SectionProps>[] = [
@@ -24,6 +25,7 @@ export const SECTIONS: ComponentType<SectionProps>[] = [
   PhotosSection,
   FilesSection,
   ScreenSection,
+  ReaderSection,
   RingerSection,
   BatterySection,
   NetworkSection,

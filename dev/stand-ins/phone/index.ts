@@ -19,6 +19,7 @@ import { createNotificationListenerStandIn } from './notification-listener';
 import { createPhotoLibraryStandIn } from './photo-library';
 import { createRingerStandIn } from './ringer';
 import { createStatusMonitorStandIn } from './status-monitor';
+import { createNodeTreesStandIn } from './node-trees';
 
 export type SimulatedPhone = ReturnType<typeof createSimulatedPhone>;
 
@@ -27,6 +28,7 @@ export function createSimulatedPhone(environment: PhoneEnvironment, options: Pho
   const context = createStandInContext(environment, options);
   const { lifecycle, network, permissions } = context;
   const files = createFilesStandIn(environment.disk);
+  const screenStandIns = createScreenStandIns(context);
 
   return {
     ...context,
@@ -50,6 +52,7 @@ export function createSimulatedPhone(environment: PhoneEnvironment, options: Pho
     ...createSmsStandIns(context),
     notificationListener: createNotificationListenerStandIn(context),
     mediaSessions: createMediaSessionsStandIn(context),
-    ...createScreenStandIns(context),
+    ...screenStandIns,
+    nodeTrees: createNodeTreesStandIn(context, screenStandIns.display),
   } satisfies PhoneServices & Record<string, unknown>;
 }

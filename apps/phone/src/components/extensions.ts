@@ -10,6 +10,8 @@ import { SharingBanner } from './screen/SharingBanner';
 import { ExcludedAppsRow } from './notifications/ExcludedAppsRow';
 import { PartialAccessBanner } from './photos/PartialAccessBanner';
 import { RingingSheet } from './ring/RingingSheet';
+import { ReaderDisclosure } from './a11y/ReaderDisclosure';
+import { ReadingBanner } from './a11y/ReadingBanner';
 
 export interface QuickActionProps {
   /** The computer that Home shows. */
@@ -33,7 +35,7 @@ export const ROOT_OVERLAYS: ComponentType[] = [
 ];
 
 /** Shown on Home above the computer's card. Each renders a `Banner` or null. */
-export const HOME_BANNERS: ComponentType[] = [SharingBanner, PartialAccessBanner];
+export const HOME_BANNERS: ComponentType[] = [ReadingBanner, SharingBanner, PartialAccessBanner];
 
 /** Shown on Home below the computer's card. Each renders a `QuickAction` or null. */
 export const QUICK_ACTIONS: ComponentType<QuickActionProps>[] = [SendFilesAction];
@@ -45,4 +47,5 @@ export const SETTINGS_ROWS: ComponentType[] = [ExcludedAppsRow];
 export const TOGGLE_DISCLOSURES: Partial<Record<FeatureId, ComponentType<DisclosureProps>>> = {
   apps: AppsDisclosure,
   screen: ScreenDisclosure,
+  a11y: ReaderDisclosure,
 };

@@ -9,6 +9,7 @@ import { createNotificationsFeature } from './notifications';
 import { createPhotosFeature } from './photos';
 import { createRingFeature } from './ring';
 import { createStatusFeature } from './status';
+import { createA11yFeature } from './a11y';
 
 /** Creates every feature. Screens reach the results as `runtime.features`. */
 export async function createFeatures(context: FeatureContext) {
@@ -20,6 +21,7 @@ export async function createFeatures(context: FeatureContext) {
   createMediaFeature(context, notifications.excludedApps);
   createStatusFeature(context);
   return {
+    a11y: createA11yFeature(context),
     ring: await createRingFeature(context),
     photos: createPhotosFeature(context),
     notifications,

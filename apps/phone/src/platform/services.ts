@@ -19,6 +19,7 @@ import type { NotificationListener } from './notification-listener';
 import type { PhotoLibrary } from './photo-library';
 import type { Ringer } from './ringer';
 import type { StatusMonitor } from './status-monitor';
+import type { NodeTrees } from './node-trees';
 
 /** Everything that the runtime needs from the device. The entry point supplies it. */
 export interface PhoneServices {
@@ -36,6 +37,7 @@ export interface PhoneServices {
   linkService: LinkService;
   notifier: Notifier;
   accessibility: Accessibility;
+  nodeTrees: NodeTrees;
   apps: Apps;
   screenCapture: ScreenCapture;
   cipher: Cipher;

@@ -9,6 +9,7 @@ import { createNotificationsFeature } from './notifications';
 import { createPhotosFeature } from './photos';
 import { createRingFeature } from './ring';
 import { createStatusFeature } from './status';
+import { createA11yFeature } from './a11y';
 
 /** Creates every feature. Each key is the name of that feature's router in the API. */
 export function createFeatures(context: DesktopContext) {
@@ -17,6 +18,7 @@ export function createFeatures(context: DesktopContext) {
   const apps = createAppsFeature(context);
   createScreenFeature(context, apps);
   return {
+    a11y: createA11yFeature(context),
     photos: createPhotosFeature(context),
     apps: apps.router,
     files: createFilesFeature(context),

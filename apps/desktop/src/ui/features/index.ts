@@ -7,9 +7,11 @@ import { mediaUi } from './media';
 import { notificationsUi } from './notifications';
 import { ringUi } from './ring';
 import { statusUi } from './status';
+import { a11yUi } from './a11y';
 
 /** Every feature's part of the interface. Phone-card items and settings appear in this order. */
 export const FEATURE_UIS: FeatureUi[] = [
+  a11yUi,
   statusUi,
   ringUi,
   appsUi,

@@ -27,6 +27,7 @@ import { createNotificationListener } from './notification-listener';
 import { createPhotoLibrary } from './photo-library';
 import { createRinger } from './ringer';
 import { createStatusMonitor } from './status-monitor';
+import { createNodeTrees } from './node-trees';
 
 /** Also runs in a headless start, so no factory may need an activity or a permission. */
 export function createAndroidServices(): AppServices {
@@ -57,6 +58,7 @@ export function createAndroidServices(): AppServices {
     camera: createCamera(),
     haptics: createHaptics(),
     accessibility: createAccessibility(),
+    nodeTrees: createNodeTrees(),
     apps: createApps(),
     screenCapture: createScreenCapture(),
   };
