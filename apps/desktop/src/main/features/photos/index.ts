@@ -61,11 +61,12 @@ export function createPhotosFeature(context: DesktopContext) {
     return originals.getSavedPath(photo, directory);
   }
 
-  /** Offers the file at `uri` as a copy of the photo, and returns the job's id. */
+  /** Offers the file at `uri` as a copy of the photo, and returns the job's id. Throws a refusal. */
   async function sendCopy({ pairingId, id }: PhotoLocator, uri: string, extension: string) {
     const { library, jobs } = phones.get(pairingId);
     const path = getEditedName(library.getPhoto(id).name, extension);
     const file = { uri, path, mime: getMimeType(path), ...(await getFileVersion(uri)) };
+    jobs.checkSend(photoTransfer, { fileCount: 1, largestFileBytes: file.size });
     return jobs.send(photoTransfer, [file]);
   }
 

@@ -1,0 +1,4 @@
+.banner {
+  flex: none;
+  margin: var(--space-md) var(--space-lg) 0;
+}
