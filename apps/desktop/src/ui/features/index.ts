@@ -1,6 +1,7 @@
 import type { FeatureUi } from '../app';
 import { messagesUi } from './messages';
 import { filesUi } from './files';
+import { photosUi } from './photos';
 import { appsUi } from './apps';
 import { screenUi } from './screen';
 import { mediaUi } from './media';
@@ -19,5 +20,6 @@ export const FEATURE_UIS: FeatureUi[] = [
   messagesUi,
   notificationsUi,
   mediaUi,
+  photosUi,
   filesUi,
 ];
