@@ -47,7 +47,7 @@ function listSampleNotifications(now: number): NewNotification[] {
     },
     {
       ...CHAT_APP,
-      title: 'Saturday ferry ⛴️',
+      title: 'Saturday ferry',
       postedAt: getPastTime(18),
       lines: [
         { sender: daniel.name, text: 'Who has the tickets?', sentAt: getPastTime(25) },

@@ -14,6 +14,9 @@ export const MAX_NOTIFICATION_LABEL_LENGTH = 100;
 export const MAX_NOTIFICATION_TEXT_LENGTH = 2000;
 export const MAX_REPLY_LENGTH = 2000;
 
+/** The latest time that a `Date` can hold. */
+const MAX_DATE_MS = 8.64e15;
+
 const idSchema = z.string().min(1).max(64);
 const labelSchema = z.string().max(2 * MAX_NOTIFICATION_LABEL_LENGTH);
 const textSchema = z.string().max(2 * MAX_NOTIFICATION_TEXT_LENGTH);
@@ -40,7 +43,7 @@ const notificationSchema = z.object({
   appLabel: labelSchema,
   title: labelSchema,
   text: textSchema,
-  postedAt: z.number(),
+  postedAt: z.number().min(0).max(MAX_DATE_MS),
   dismissible: z.boolean(),
   actions: z.array(actionSchema).max(MAX_NOTIFICATION_ACTION_COUNT),
   /** Oldest first. Empty unless the notification is a conversation. */

@@ -7,7 +7,7 @@ import { getContentUrl } from '../../api';
 import { useNow, useRefusal } from '../../app';
 import { Avatar, IconButton } from '../../components';
 import { openAppWindow } from '../apps/open-app-window';
-import { focusAdjacentCard, moveFocusFromCard } from './column-focus';
+import { findAdjacentCard, moveFocusFromCard } from './column-focus';
 import { NotificationActions } from './NotificationActions';
 import styles from './NotificationCard.module.css';
 import { NotificationText } from './NotificationText';
@@ -43,7 +43,7 @@ export function NotificationCard(props: NotificationProps) {
     if (target !== currentTarget) return;
     if (key === 'ArrowDown' || key === 'ArrowUp') {
       nativeEvent.preventDefault();
-      focusAdjacentCard(currentTarget, key === 'ArrowDown' ? 1 : -1);
+      findAdjacentCard(currentTarget, key === 'ArrowDown' ? 1 : -1)?.focus();
     } else if ((key === 'Delete' || key === 'Backspace') && isLive && canDismiss) {
       dismiss();
     }

@@ -36,9 +36,9 @@ export function NotificationText({ notification }: { notification: NotificationV
       {shownParagraphs.map(({ speaker, text }, index) => (
         <p key={index}>
           {speaker && (
-            <>
-              <bdi className={styles.speaker}>{speaker}</bdi>{' '}
-            </>
+            <span className={styles.speaker}>
+              <bdi>{speaker}</bdi>:{' '}
+            </span>
           )}
           <bdi>{isExpanded ? text : shortenText(text)}</bdi>
         </p>

@@ -7,17 +7,16 @@ export function focusColumn(): void {
   (listCards()[0] ?? document.getElementById(COLUMN_ID))?.focus();
 }
 
-/** Focuses the notification `offset` positions from `card`, if there is one. */
-export function focusAdjacentCard(card: HTMLElement, offset: 1 | -1): boolean {
+/** Returns the notification `offset` positions from `card`, if there is one. */
+export function findAdjacentCard(card: HTMLElement, offset: 1 | -1): HTMLElement | undefined {
   const cards = listCards();
-  const adjacentCard = cards[cards.indexOf(card) + offset];
-  adjacentCard?.focus();
-  return adjacentCard !== undefined;
+  return cards[cards.indexOf(card) + offset];
 }
 
 /** Keeps the focus in the column when `card`, which holds it, is about to be removed. */
 export function moveFocusFromCard(card: HTMLElement): void {
   if (!card.contains(document.activeElement)) return;
-  if (focusAdjacentCard(card, 1) || focusAdjacentCard(card, -1)) return;
-  document.getElementById(COLUMN_ID)?.focus();
+  const nextCard = findAdjacentCard(card, 1) ?? findAdjacentCard(card, -1);
+  // The same commit can move or remove `nextCard`, and either would drop the focus.
+  queueMicrotask(() => (nextCard?.isConnected ? nextCard.focus() : focusColumn()));
 }
