@@ -1,0 +1,49 @@
+import { getUrlHost } from '@nearside/protocol/features/links';
+import { IoClose, IoLinkOutline, IoOpenOutline } from 'react-icons/io5';
+import { trpc, useMutation, useSubscription } from '../../api';
+import { showErrorToast, type PhoneProps } from '../../app';
+import { Button, CopyButton, IconButton } from '../../components';
+import styles from './Links.module.css';
+
+/** Shows the newest link from the phone. Opening or dismissing it reveals the next one. */
+export function ReceivedLinkCard({ pairingId }: PhoneProps) {
+  const links = useSubscription(trpc.links.observe.subscriptionOptions({ pairingId })).data ?? [];
+  const open = useMutation(trpc.links.open.mutationOptions({ onError: showErrorToast }));
+  const dismiss = useMutation(trpc.links.dismiss.mutationOptions({ onError: showErrorToast }));
+  const [link] = links;
+  if (!link) return null;
+
+  const { id, url } = link;
+  return (
+    <section aria-label="Link from your phone" className={styles.card}>
+      <div className={styles.header}>
+        <IoLinkOutline aria-hidden />
+        <span>Link from your phone{links.length > 1 && ` · 1 of ${links.length}`}</span>
+        <IconButton
+          icon={IoClose}
+          label="Dismiss link"
+          size="small"
+          onClick={() => dismiss.mutate({ pairingId, id })}
+        />
+      </div>
+      <div aria-live="polite" className={styles.address}>
+        <strong>{getUrlHost(url)}</strong>
+        <span className="truncate" title={url}>
+          {url}
+        </span>
+      </div>
+      <div className={styles.actions}>
+        <Button
+          variant="primary"
+          size="small"
+          icon={IoOpenOutline}
+          isLoading={open.isPending}
+          onClick={() => open.mutate({ pairingId, id })}
+        >
+          Open
+        </Button>
+        <CopyButton key={id} text={url} label="Copy link" size="small" />
+      </div>
+    </section>
+  );
+}

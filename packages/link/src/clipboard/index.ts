@@ -1,0 +1,2 @@
+export * from './clip-exchange';
+export type * from './types';
