@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import { createSystemClipboard } from '@nearside/desktop/src/main/os/clipboard';
 import { systemPrograms } from '@nearside/desktop/src/main/os/programs';
 import { createShell } from '@nearside/desktop/src/main/os/shell';
 import { systemScheduler } from '@nearside/link';
@@ -54,7 +55,7 @@ const [{ config, stop: stopEmulators }, phoneBuild, desktopBuild] = await Promis
 ]);
 cleanups.push(stopEmulators);
 
-// Files and links open for real; the keychain, alerts, login item and mDNS stay stand-ins.
+// The shell and the clipboard are real; the keychain, alerts, login item and mDNS stay stand-ins.
 const shell = createShell({
   platform: process.platform,
   environment: process.env,
@@ -71,7 +72,10 @@ const desktop = await startDesktop(
     host,
     addresses: [host],
     uiDirectory: desktopBuild,
-    prepare: (services) => void Object.assign(services.shell, shell),
+    prepare(services) {
+      Object.assign(services.shell, shell);
+      Object.assign(services.clipboard, createSystemClipboard(process));
+    },
     onQuit: () => void shutDown(),
   },
 );

@@ -15,6 +15,7 @@ import { PhotosSection } from './PhotosSection';
 import { BatterySection } from './BatterySection';
 import { RingerSection } from './RingerSection';
 import { ReaderSection } from './ReaderSection';
+import { ClipboardSection } from './ClipboardSection';
 
 /** The panel's sections, in the order shown. */
 export const SECTIONS: ComponentType<SectionProps>[] = [
@@ -24,6 +25,7 @@ export const SECTIONS: ComponentType<SectionProps>[] = [
   MediaSection,
   PhotosSection,
   FilesSection,
+  ClipboardSection,
   ScreenSection,
   ReaderSection,
   RingerSection,

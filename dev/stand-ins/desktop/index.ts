@@ -11,6 +11,7 @@ import { createLocalNetworkStandIn } from './local-network';
 import { createLoginItemStandIn } from './login-item';
 import { createShellStandIn } from './shell';
 import { createFileClipboardStandIn } from './file-clipboard';
+import { createSystemClipboardStandIn } from './clipboard';
 
 export interface ComputerOptions {
   name?: string;
@@ -47,6 +48,7 @@ export function createSimulatedComputer(
     network: createLocalNetworkStandIn(options.addresses ?? ['127.0.0.1']),
     alertPresenter: createAlertPresenterStandIn(),
     shell: createShellStandIn(),
+    clipboard: createSystemClipboardStandIn(),
     fileClipboard: createFileClipboardStandIn(),
     loginItem: createLoginItemStandIn(),
   } satisfies DesktopServices & Record<string, unknown>;

@@ -20,6 +20,8 @@ import { createPhotoLibraryStandIn } from './photo-library';
 import { createRingerStandIn } from './ringer';
 import { createStatusMonitorStandIn } from './status-monitor';
 import { createNodeTreesStandIn } from './node-trees';
+import { createBrowserStandIn } from './browser';
+import { createClipboardStandIns } from './clipboard';
 
 export type SimulatedPhone = ReturnType<typeof createSimulatedPhone>;
 
@@ -46,6 +48,8 @@ export function createSimulatedPhone(environment: PhoneEnvironment, options: Pho
     files,
     photoLibrary: createPhotoLibraryStandIn(context, files),
     shareIntake: createShareIntakeStandIn(),
+    browser: createBrowserStandIn(context),
+    ...createClipboardStandIns(context),
     contacts: createContactsStandIn(context),
     statusMonitor: createStatusMonitorStandIn(context),
     ringer: createRingerStandIn(context),

@@ -12,6 +12,8 @@ import { PartialAccessBanner } from './photos/PartialAccessBanner';
 import { RingingSheet } from './ring/RingingSheet';
 import { ReaderDisclosure } from './a11y/ReaderDisclosure';
 import { ReadingBanner } from './a11y/ReadingBanner';
+import { SendClipboardAction } from './clipboard/SendClipboardAction';
+import { IncomingLinkSheet } from './links/IncomingLinkSheet';
 
 export interface QuickActionProps {
   /** The computer that Home shows. */
@@ -28,6 +30,7 @@ export interface DisclosureProps {
 
 /** Mounted above every screen. Each renders a `Sheet` or null. */
 export const ROOT_OVERLAYS: ComponentType[] = [
+  IncomingLinkSheet,
   ScreenConsentSheet,
   ShareSheet,
   IncomingFileSheet,
@@ -38,7 +41,10 @@ export const ROOT_OVERLAYS: ComponentType[] = [
 export const HOME_BANNERS: ComponentType[] = [ReadingBanner, SharingBanner, PartialAccessBanner];
 
 /** Shown on Home below the computer's card. Each renders a `QuickAction` or null. */
-export const QUICK_ACTIONS: ComponentType<QuickActionProps>[] = [SendFilesAction];
+export const QUICK_ACTIONS: ComponentType<QuickActionProps>[] = [
+  SendFilesAction,
+  SendClipboardAction,
+];
 
 /** Shown in the Sharing section of Settings. Each renders a `Row` or `SwitchRow`. */
 export const SETTINGS_ROWS: ComponentType[] = [ExcludedAppsRow];

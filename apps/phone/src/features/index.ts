@@ -10,6 +10,8 @@ import { createPhotosFeature } from './photos';
 import { createRingFeature } from './ring';
 import { createStatusFeature } from './status';
 import { createA11yFeature } from './a11y';
+import { createClipboardFeature } from './clipboard';
+import { createLinksFeature } from './links';
 
 /** Creates every feature. Screens reach the results as `runtime.features`. */
 export async function createFeatures(context: FeatureContext) {
@@ -27,6 +29,8 @@ export async function createFeatures(context: FeatureContext) {
     notifications,
     screen,
     files: createFilesFeature(context),
+    clipboard: await createClipboardFeature(context),
+    links: createLinksFeature(context),
   };
 }
 

@@ -20,6 +20,8 @@ import type { PhotoLibrary } from './photo-library';
 import type { Ringer } from './ringer';
 import type { StatusMonitor } from './status-monitor';
 import type { NodeTrees } from './node-trees';
+import type { Browser } from './browser';
+import type { Clipboard, ClipboardAction } from './clipboard';
 
 /** Everything that the runtime needs from the device. The entry point supplies it. */
 export interface PhoneServices {
@@ -44,6 +46,9 @@ export interface PhoneServices {
   files: Files;
   photoLibrary: PhotoLibrary;
   shareIntake: ShareIntake;
+  clipboard: Clipboard;
+  clipboardAction: ClipboardAction;
+  browser: Browser;
   contacts: Contacts;
   smsStore: SmsStore;
   smsRadio: SmsRadio;

@@ -6,6 +6,7 @@ import { listNotificationsCommand } from './list-notifications';
 import { listPhotosCommand } from './list-photos';
 import { pullPhotoCommand } from './pull-photo';
 import { ringPhoneCommand } from './ring-phone';
+import { openLinkCommand } from './open-link';
 
 /** Every command, in the order of `--help`. */
 export const COMMANDS: CommandDefinition[] = [
@@ -16,4 +17,5 @@ export const COMMANDS: CommandDefinition[] = [
   listPhotosCommand,
   pullPhotoCommand,
   ringPhoneCommand,
+  openLinkCommand,
 ];

@@ -10,6 +10,8 @@ import { createPhotosFeature } from './photos';
 import { createRingFeature } from './ring';
 import { createStatusFeature } from './status';
 import { createA11yFeature } from './a11y';
+import { createClipboardFeature } from './clipboard';
+import { createLinksFeature } from './links';
 
 /** Creates every feature. Each key is the name of that feature's router in the API. */
 export function createFeatures(context: DesktopContext) {
@@ -22,6 +24,8 @@ export function createFeatures(context: DesktopContext) {
     photos: createPhotosFeature(context),
     apps: apps.router,
     files: createFilesFeature(context),
+    clipboard: createClipboardFeature(context),
+    links: createLinksFeature(context),
     contacts: contacts.router,
     messages: messages.router,
     status: createStatusFeature(context),

@@ -16,6 +16,7 @@ import type { DesktopServices } from './services';
 import { createShell } from './shell';
 import type { AlertPresenter } from './types';
 import { createFileClipboard } from './file-clipboard';
+import { createSystemClipboard } from './clipboard';
 
 export interface ServiceOptions {
   dataDirectory: string;
@@ -64,6 +65,7 @@ export function createDesktopServices({
     network: createLocalNetwork(lanHost, scheduler, logger),
     alertPresenter: createAlertPresenter(),
     shell: createShell({ platform, environment, dataDirectory, programs }),
+    clipboard: createSystemClipboard(process),
     fileClipboard: createFileClipboard(process),
     loginItem: createLoginItem({
       platform,

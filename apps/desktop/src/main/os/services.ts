@@ -1,6 +1,7 @@
 import type { Backend, Logger, Scheduler, SecretStore } from '@nearside/link';
 import type { AlertPresenter, LocalNetwork, LoginItem, Shell } from './types';
 import type { FileClipboard } from './file-clipboard';
+import type { SystemClipboard } from './clipboard';
 
 /** Everything that the companion takes from the operating system and the hosted services. */
 export interface DesktopServices {
@@ -15,6 +16,7 @@ export interface DesktopServices {
   network: LocalNetwork;
   alertPresenter: AlertPresenter;
   shell: Shell;
+  clipboard: SystemClipboard;
   fileClipboard: FileClipboard;
   loginItem: LoginItem;
 }

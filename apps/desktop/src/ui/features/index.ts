@@ -9,6 +9,8 @@ import { notificationsUi } from './notifications';
 import { ringUi } from './ring';
 import { statusUi } from './status';
 import { a11yUi } from './a11y';
+import { clipboardUi } from './clipboard';
+import { linksUi } from './links';
 
 /** Every feature's part of the interface. Phone-card items and settings appear in this order. */
 export const FEATURE_UIS: FeatureUi[] = [
@@ -22,4 +24,6 @@ export const FEATURE_UIS: FeatureUi[] = [
   mediaUi,
   photosUi,
   filesUi,
+  clipboardUi,
+  linksUi,
 ];

@@ -28,6 +28,8 @@ import { createPhotoLibrary } from './photo-library';
 import { createRinger } from './ringer';
 import { createStatusMonitor } from './status-monitor';
 import { createNodeTrees } from './node-trees';
+import { createBrowser } from './browser';
+import { createClipboard, createClipboardAction } from './clipboard';
 
 /** Also runs in a headless start, so no factory may need an activity or a permission. */
 export function createAndroidServices(): AppServices {
@@ -48,6 +50,9 @@ export function createAndroidServices(): AppServices {
     files: createFiles(),
     photoLibrary: createPhotoLibrary(),
     shareIntake: createShareIntake(),
+    clipboard: createClipboard(),
+    clipboardAction: createClipboardAction(),
+    browser: createBrowser(),
     contacts: createContacts(),
     smsStore: createSmsStore(),
     smsRadio: createSmsRadio(),
