@@ -1,0 +1,103 @@
+/* Covers the sidebar's lower end, and so none of a tab's controls. */
+.stack {
+  position: fixed;
+  z-index: 5;
+  bottom: var(--space-md);
+  left: var(--space-md);
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: var(--space-sm);
+  width: calc(clamp(280px, 24vw, 340px) - 2 * var(--space-md));
+}
+.banner,
+.bar {
+  border: 1px solid var(--color-success);
+  border-radius: var(--radius-lg);
+  background: var(--color-card);
+  box-shadow: var(--shadow-overlay);
+  animation: enter var(--motion-transition);
+}
+.banner {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: var(--space-lg);
+  padding: var(--space-lg);
+}
+.caller {
+  display: flex;
+  align-items: center;
+  gap: var(--space-md);
+}
+.pulse {
+  display: flex;
+  flex: none;
+  border-radius: var(--radius-pill);
+  box-shadow: 0 0 0 4px var(--color-success-soft);
+}
+.text {
+  display: grid;
+  justify-items: start;
+  min-width: 0;
+}
+.text > small {
+  max-width: 100%;
+  color: var(--color-text-secondary);
+  font: var(--font-caption);
+}
+.name {
+  font: var(--font-lead);
+  font-weight: 600;
+  overflow-wrap: anywhere;
+}
+.actions {
+  display: flex;
+  flex-wrap: wrap-reverse;
+  gap: var(--space-sm);
+}
+.actions > * {
+  flex: 1 0 auto;
+  padding-inline: var(--space-md);
+}
+.bar {
+  display: flex;
+  align-items: center;
+  gap: var(--space-xs);
+  padding: 6px var(--space-sm) 6px 6px;
+}
+.summary {
+  display: flex;
+  flex: 1;
+  align-items: center;
+  gap: var(--space-sm);
+  min-width: 0;
+  padding: var(--space-xs);
+  border-radius: var(--radius-md);
+  font-weight: 600;
+}
+.summary:hover {
+  background: var(--color-pressed);
+}
+.status {
+  flex: none;
+  margin-left: auto;
+  color: var(--color-success);
+  font: var(--font-mono);
+}
+@media (prefers-reduced-motion: no-preference) {
+  .pulse {
+    animation: pulse 1.4s ease-out infinite;
+  }
+}
+@keyframes enter {
+  from {
+    translate: 0 16px;
+  }
+}
+@keyframes pulse {
+  from {
+    box-shadow: 0 0 0 0 var(--color-success);
+  }
+  to {
+    box-shadow: 0 0 0 10px transparent;
+  }
+}
