@@ -83,6 +83,7 @@ cleanups.push(desktop.stop);
 
 const preview = await startPreview({
   buildDirectory: phoneBuild,
+  handsFree: desktop.services.handsFree,
   config: { firebase: config, hasSampleData: true, phoneOptions: { permissionStatus: 'denied' } },
   getComputerReport: () => getComputerReport(desktop),
 });

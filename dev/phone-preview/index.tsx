@@ -8,6 +8,7 @@ import { mountPanel } from './panel/mount';
 import { createScannerView } from './ScannerView';
 import { fetchComputerReport, fetchConfig } from './server-client';
 import type { Simulation } from './simulation';
+import { pollHandsFree } from './hands-free';
 
 const DISCOVERY_INTERVAL_MS = 1000;
 
@@ -26,6 +27,7 @@ async function startSimulation(): Promise<Simulation> {
   if (!phone.backend) await seedSupportedModels(environment.database);
   if (config.hasSampleData) await loadSampleData(phone);
   await pollAnnouncements(phone);
+  pollHandsFree(phone);
 
   const camera = { ...phone.camera, ScannerView: createScannerView(phone.camera) };
   const runtime = await startApp({ ...phone, camera });

@@ -5,6 +5,7 @@ import type { PhoneOptions } from '../stand-ins/phone/context';
 export const CONFIG_PATH = '/dev/config';
 export const COMPUTER_PATH = '/dev/computer';
 export const LAN_PROXY_PATH = '/dev/lan';
+export const HANDS_FREE_PATH = '/dev/hands-free';
 
 export interface PreviewConfig {
   /** Null without the emulators. */

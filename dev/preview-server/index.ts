@@ -5,11 +5,13 @@ import sirv from 'sirv';
 import {
   COMPUTER_PATH,
   CONFIG_PATH,
+  HANDS_FREE_PATH,
   LAN_PROXY_PATH,
   type ComputerReport,
   type PreviewConfig,
 } from './api';
 import { forwardToLan } from './lan-proxy';
+import type { SimulatedComputer } from '../stand-ins/desktop';
 
 const HOST = '127.0.0.1';
 
@@ -20,6 +22,7 @@ export interface PreviewServerOptions {
   port?: number;
   config: PreviewConfig;
   getComputerReport(): ComputerReport;
+  handsFree: SimulatedComputer['handsFree'];
 }
 
 function sendJson(response: ServerResponse, value: unknown): void {
@@ -41,6 +44,10 @@ export async function startPreviewServer(options: PreviewServerOptions) {
         return sendJson(response, options.config);
       case COMPUTER_PATH:
         return sendJson(response, options.getComputerReport());
+      case HANDS_FREE_PATH: {
+        const gateways = JSON.parse(searchParams.get('gateways') ?? '[]');
+        return sendJson(response, options.handsFree.exchangeState(gateways));
+      }
       case LAN_PROXY_PATH:
         return forwardToLan(
           request,

@@ -108,6 +108,7 @@ export const test = base.extend<Options & Fixtures, { desktopBuild: string; phon
   ) {
     const server = await startPreviewServer({
       buildDirectory: phoneBuild,
+      handsFree: desktop.services.handsFree,
       config: {
         firebase: hasBackend ? findEmulatorConfig() : null,
         hasSampleData,

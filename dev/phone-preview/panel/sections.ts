@@ -16,11 +16,13 @@ import { BatterySection } from './BatterySection';
 import { RingerSection } from './RingerSection';
 import { ReaderSection } from './ReaderSection';
 import { ClipboardSection } from './ClipboardSection';
+import { CallsSection } from './CallsSection';
 
 /** The panel's sections, in the order shown. */
 export const SECTIONS: ComponentType<SectionProps>[] = [
   CameraSection,
   MessagesSection,
+  CallsSection,
   NotificationsSection,
   MediaSection,
   PhotosSection,

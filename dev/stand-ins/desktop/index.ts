@@ -12,6 +12,7 @@ import { createLoginItemStandIn } from './login-item';
 import { createShellStandIn } from './shell';
 import { createFileClipboardStandIn } from './file-clipboard';
 import { createSystemClipboardStandIn } from './clipboard';
+import { createHandsFreeStandIn } from './hands-free';
 
 export interface ComputerOptions {
   name?: string;
@@ -48,6 +49,7 @@ export function createSimulatedComputer(
     network: createLocalNetworkStandIn(options.addresses ?? ['127.0.0.1']),
     alertPresenter: createAlertPresenterStandIn(),
     shell: createShellStandIn(),
+    handsFree: createHandsFreeStandIn(),
     clipboard: createSystemClipboardStandIn(),
     fileClipboard: createFileClipboardStandIn(),
     loginItem: createLoginItemStandIn(),

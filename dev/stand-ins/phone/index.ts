@@ -22,6 +22,7 @@ import { createStatusMonitorStandIn } from './status-monitor';
 import { createNodeTreesStandIn } from './node-trees';
 import { createBrowserStandIn } from './browser';
 import { createClipboardStandIns } from './clipboard';
+import { createCallStandIns } from './calls';
 
 export type SimulatedPhone = ReturnType<typeof createSimulatedPhone>;
 
@@ -29,6 +30,7 @@ export type SimulatedPhone = ReturnType<typeof createSimulatedPhone>;
 export function createSimulatedPhone(environment: PhoneEnvironment, options: PhoneOptions = {}) {
   const context = createStandInContext(environment, options);
   const { lifecycle, network, permissions } = context;
+  const sms = createSmsStandIns(context);
   const files = createFilesStandIn(environment.disk);
   const screenStandIns = createScreenStandIns(context);
 
@@ -53,7 +55,8 @@ export function createSimulatedPhone(environment: PhoneEnvironment, options: Pho
     contacts: createContactsStandIn(context),
     statusMonitor: createStatusMonitorStandIn(context),
     ringer: createRingerStandIn(context),
-    ...createSmsStandIns(context),
+    ...sms,
+    ...createCallStandIns(context, sms.smsStore.isDoNotDisturbOn),
     notificationListener: createNotificationListenerStandIn(context),
     mediaSessions: createMediaSessionsStandIn(context),
     ...screenStandIns,

@@ -12,11 +12,13 @@ import { createStatusFeature } from './status';
 import { createA11yFeature } from './a11y';
 import { createClipboardFeature } from './clipboard';
 import { createLinksFeature } from './links';
+import { createCallsFeature } from './calls';
 
 /** Creates every feature. Screens reach the results as `runtime.features`. */
 export async function createFeatures(context: FeatureContext) {
   const contacts = createContactsFeature(context);
   await createMessagesFeature(context, contacts);
+  await createCallsFeature(context, contacts);
   const screen = createScreenFeature(context);
   createAppsFeature(context, screen);
   const notifications = await createNotificationsFeature(context);

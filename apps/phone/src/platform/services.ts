@@ -22,6 +22,8 @@ import type { StatusMonitor } from './status-monitor';
 import type { NodeTrees } from './node-trees';
 import type { Browser } from './browser';
 import type { Clipboard, ClipboardAction } from './clipboard';
+import type { Bluetooth } from './bluetooth';
+import type { Telephony } from './telephony';
 
 /** Everything that the runtime needs from the device. The entry point supplies it. */
 export interface PhoneServices {
@@ -52,6 +54,8 @@ export interface PhoneServices {
   contacts: Contacts;
   smsStore: SmsStore;
   smsRadio: SmsRadio;
+  telephony: Telephony;
+  bluetooth: Bluetooth;
   statusMonitor: StatusMonitor;
   ringer: Ringer;
   notificationListener: NotificationListener;

@@ -12,6 +12,7 @@ import { createStatusFeature } from './status';
 import { createA11yFeature } from './a11y';
 import { createClipboardFeature } from './clipboard';
 import { createLinksFeature } from './links';
+import { createCallsFeature } from './calls';
 
 /** Creates every feature. Each key is the name of that feature's router in the API. */
 export function createFeatures(context: DesktopContext) {
@@ -28,6 +29,7 @@ export function createFeatures(context: DesktopContext) {
     links: createLinksFeature(context),
     contacts: contacts.router,
     messages: messages.router,
+    calls: createCallsFeature(context, contacts),
     status: createStatusFeature(context),
     ring: createRingFeature(context),
     notifications: createNotificationsFeature(context, messages),

@@ -17,6 +17,7 @@ import { createShell } from './shell';
 import type { AlertPresenter } from './types';
 import { createFileClipboard } from './file-clipboard';
 import { createSystemClipboard } from './clipboard';
+import { createHandsFree } from './hands-free';
 
 export interface ServiceOptions {
   dataDirectory: string;
@@ -64,6 +65,7 @@ export function createDesktopServices({
       }),
     network: createLocalNetwork(lanHost, scheduler, logger),
     alertPresenter: createAlertPresenter(),
+    handsFree: createHandsFree(platform, logger),
     shell: createShell({ platform, environment, dataDirectory, programs }),
     clipboard: createSystemClipboard(process),
     fileClipboard: createFileClipboard(process),

@@ -2,6 +2,7 @@ import type { Backend, Logger, Scheduler, SecretStore } from '@nearside/link';
 import type { AlertPresenter, LocalNetwork, LoginItem, Shell } from './types';
 import type { FileClipboard } from './file-clipboard';
 import type { SystemClipboard } from './clipboard';
+import type { HandsFree } from './hands-free/types';
 
 /** Everything that the companion takes from the operating system and the hosted services. */
 export interface DesktopServices {
@@ -16,6 +17,7 @@ export interface DesktopServices {
   network: LocalNetwork;
   alertPresenter: AlertPresenter;
   shell: Shell;
+  handsFree: HandsFree;
   clipboard: SystemClipboard;
   fileClipboard: FileClipboard;
   loginItem: LoginItem;

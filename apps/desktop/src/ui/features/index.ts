@@ -1,5 +1,6 @@
 import type { FeatureUi } from '../app';
 import { messagesUi } from './messages';
+import { callsUi } from './calls';
 import { filesUi } from './files';
 import { photosUi } from './photos';
 import { appsUi } from './apps';
@@ -20,6 +21,7 @@ export const FEATURE_UIS: FeatureUi[] = [
   appsUi,
   screenUi,
   messagesUi,
+  callsUi,
   notificationsUi,
   mediaUi,
   photosUi,

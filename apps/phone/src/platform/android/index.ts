@@ -30,6 +30,8 @@ import { createStatusMonitor } from './status-monitor';
 import { createNodeTrees } from './node-trees';
 import { createBrowser } from './browser';
 import { createClipboard, createClipboardAction } from './clipboard';
+import { createBluetooth } from './bluetooth';
+import { createTelephony } from './telephony';
 
 /** Also runs in a headless start, so no factory may need an activity or a permission. */
 export function createAndroidServices(): AppServices {
@@ -56,6 +58,8 @@ export function createAndroidServices(): AppServices {
     contacts: createContacts(),
     smsStore: createSmsStore(),
     smsRadio: createSmsRadio(),
+    telephony: createTelephony(),
+    bluetooth: createBluetooth(),
     statusMonitor: createStatusMonitor(),
     ringer: createRinger(),
     notificationListener: createNotificationListener(),
