@@ -139,6 +139,7 @@ describe('navigation', () => {
     ['back', 'Home'],
     ['home', 'Home'],
     ['recents', 'Recent apps'],
+    ['notifications', 'Quick settings'],
   ] as const)('%s leads from an app to %s', async (action, title) => {
     const { viewer, getWindow } = await startControlling();
 

@@ -1,5 +1,7 @@
 import type { Content } from '@nearside/link/transfer';
 
+export const OWN_PACKAGE_NAME = 'app.nearside';
+
 export interface InstalledApp {
   packageName: string;
   label: string;

@@ -3,7 +3,12 @@ import { createStore } from 'zustand/vanilla';
 import { createSignal } from '../../signal';
 import type { StandInContext } from '../context';
 import { layOutWindow, PORTRAIT_SIZE, splitDisplay } from './layout';
-import { createLauncherPage, NEARSIDE_APP, PERMISSION_PROMPT_APP } from './system-apps';
+import {
+  createLauncherPage,
+  createShadePage,
+  NEARSIDE_APP,
+  PERMISSION_PROMPT_APP,
+} from './system-apps';
 import type { Scene, SimulatedApp, SimulatedWindow, Widget, WindowState } from './types';
 
 const INITIAL_WINDOW_STATE: WindowState = { scrollOffset: 0, zoom: 1, focusedWidgetId: null };
@@ -27,6 +32,8 @@ export function createDisplayStandIn({ lifecycle, permissions }: StandInContext)
   const changed = createSignal();
   const homePage = createLauncherPage('Home', () => store.getState().installedApps, openApp);
   const recentsPage = createLauncherPage('Recent apps', () => store.getState().recentApps, openApp);
+
+  const shadePage = createShadePage();
 
   const findApp = (packageName: string | null) =>
     store.getState().installedApps.find((app) => app.packageName === packageName);
@@ -116,6 +123,7 @@ export function createDisplayStandIn({ lifecycle, permissions }: StandInContext)
       if (action === 'back') goBack();
       if (action === 'home') showApps([]);
       if (action === 'recents') showApps([recentsPage]);
+      if (action === 'notifications') showApps([shadePage]);
     },
     focusWindow: ({ app }: SimulatedWindow) => store.setState({ focusedApp: app }),
     clickWidget(window: SimulatedWindow, widget: Widget) {

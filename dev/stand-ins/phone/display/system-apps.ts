@@ -1,7 +1,8 @@
+import { OWN_PACKAGE_NAME } from '@nearside/phone/src/platform/apps';
 import type { SimulatedApp } from './types';
 
 export const NEARSIDE_APP: SimulatedApp = {
-  packageName: 'app.nearside',
+  packageName: OWN_PACKAGE_NAME,
   label: 'Nearside',
   color: [43, 87, 201],
   glyph: 'house',
@@ -30,6 +31,26 @@ export const PERMISSION_PROMPT_APP: SimulatedApp = {
 };
 
 export const LAUNCHER_PACKAGE_NAME = 'com.android.launcher3';
+
+/** The notification shade. Other apps' notifications are simulated in the preview's panel. */
+export function createShadePage(): SimulatedApp {
+  const settings = ['Flashlight', 'Dark theme'].map((label) => ({ label, isChecked: false }));
+  return {
+    packageName: LAUNCHER_PACKAGE_NAME,
+    label: 'Quick settings',
+    color: [44, 62, 128],
+    glyph: 'sun',
+    getPage: () => ({
+      title: 'Quick settings',
+      widgets: settings.map((setting) => ({
+        id: setting.label,
+        role: 'switch',
+        ...setting,
+        onClick: () => (setting.isChecked = !setting.isChecked),
+      })),
+    }),
+  };
+}
 
 /** The home screen and the lists that Android draws itself. */
 export function createLauncherPage(

@@ -12,17 +12,17 @@ import {
   type LaunchMode,
 } from '@nearside/protocol/features/apps';
 import type { z } from 'zod';
+import { OWN_PACKAGE_NAME } from '../../platform/apps';
 import type { FeatureContext } from '../../runtime/context';
 import type { ScreenFeature } from '../screen';
 
 const LAUNCH_NOTICE_ID = 'app-launch';
-/** Input is refused on Nearside's own screens, so it is not offered. */
-const OWN_PACKAGE_NAME = 'app.nearside';
 
 export function createAppsFeature(context: FeatureContext, screen: ScreenFeature): void {
   const { apps, accessibility, lifecycle, notifier } = context.services;
   let notifiedPackageName: string | null = null;
 
+  /** Input is refused on Nearside's own screens, so Nearside is not offered. */
   async function listOfferedApps(): Promise<App[]> {
     return (await apps.listApps())
       .filter(({ packageName }) => packageName !== OWN_PACKAGE_NAME)
