@@ -10,7 +10,7 @@ const DEV = {
   message: 'Only tests and benchmarks import dev/.',
 };
 const APPS = {
-  regex: '^@nearside/(phone|desktop)|(^|/)\\.\\./apps/',
+  regex: '^@nearside/(phone|desktop)|(^|/)\\.\\./apps/(phone|desktop)/',
   message: 'Imports point from dev to apps to link to protocol.',
 };
 const LINK = { regex: '^@nearside/link', message: 'The link package depends on this package.' };
