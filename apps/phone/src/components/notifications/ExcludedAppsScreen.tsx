@@ -81,6 +81,7 @@ export function ExcludedAppsScreen() {
       </AppText>
       <TextField
         label="Search apps"
+        placeholder="App name"
         value={query}
         onChangeText={setQuery}
         inputMode="search"

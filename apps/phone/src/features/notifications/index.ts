@@ -7,15 +7,13 @@ import {
   notificationImage,
   runNotificationAction,
 } from '@nearside/protocol/features/notifications';
-import type { InstalledApp } from '../../platform/apps';
+import { type InstalledApp, OWN_PACKAGE_NAME } from '../../platform/apps';
 import type { PostedNotification } from '../../platform/notification-listener';
 import type { FeatureContext } from '../../runtime/context';
 import { loadExcludedApps } from './excluded-apps';
 import { startForwarding } from './forwarding';
 import { selectForwarded } from './forwarding-rules';
 import { listRemoteActions } from './notification-item';
-
-const OWN_PACKAGE_NAME = 'app.nearside';
 
 export async function createNotificationsFeature(context: FeatureContext) {
   const { notificationListener, apps } = context.services;
