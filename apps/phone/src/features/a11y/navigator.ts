@@ -38,34 +38,28 @@ export function createNavigator({ nodeTrees, scheduler }: ReaderServices, tracke
     return findRevealedItem(previousItems, tracker.getState().items, container, direction);
   }
 
-  /** Resolves to false when no item in `direction` satisfies `isMatch`. */
-  async function moveFocus(direction: Direction, isMatch: (item: Item) => boolean) {
+  /** Resolves to the next item that satisfies `isMatch`, or to where a long search was ended. */
+  async function findNextItem(direction: Direction, isMatch: (item: Item) => boolean) {
     let origin = tracker.getState().focusedItem;
     for (let scrollCount = 0; origin && scrollCount < MAX_SCROLL_COUNT; scrollCount++) {
       const match = listItemsBeyond(tracker.getState().items, origin, direction).find(isMatch);
       const container = findScrollContainer(origin, direction);
       // The rest of a list comes before whatever follows the list.
-      if (!container || (match && isInSubtree(match, container.id))) {
-        if (match) await focusItem(match);
-        return match !== undefined;
-      }
-      const revealedItem = await scrollContainer(container, direction);
-      const target = revealedItem ? [revealedItem].find(isMatch) : findAgain(match);
-      if (target) {
-        await focusItem(target);
-        return true;
-      }
-      origin = revealedItem;
+      if (!container || (match && isInSubtree(match, container.id))) return match;
+      origin = await scrollContainer(container, direction);
+      if (!origin) return tracker.getState().items.find(({ node }) => node.id === match?.node.id);
+      if (isMatch(origin)) return origin;
     }
-    return false;
-  }
-
-  function findAgain(item: Item | undefined): Item | undefined {
-    return tracker.getState().items.find(({ node }) => node.id === item?.node.id);
+    return origin;
   }
 
   return {
-    moveFocus,
+    /** Resolves to false when no item in `direction` satisfies `isMatch`. */
+    async moveFocus(direction: Direction, isMatch: (item: Item) => boolean): Promise<boolean> {
+      const item = await findNextItem(direction, isMatch);
+      if (item) await focusItem(item);
+      return item !== undefined;
+    },
 
     /** Focuses the last visible item in `direction`. */
     async focusEdge(direction: Direction): Promise<void> {

@@ -7,7 +7,7 @@ import { limitText } from './node-description';
 
 /** Android reports a change many times during its animation. */
 const CHANGE_DELAY_MS = 100;
-export const MAX_PENDING_COMMAND_COUNT = 200;
+const MAX_PENDING_COMMAND_COUNT = 200;
 
 export type Reader = ReturnType<typeof startReader>;
 
@@ -40,11 +40,12 @@ export function startReader(
     });
   }
 
+  /** A screen that changes faster than it can be read must not delay commands. */
   async function reportScreen(): Promise<void> {
-    if (isRefreshPending) return;
+    if (isRefreshPending) return screenReports.trigger();
     isRefreshPending = true;
-    await enqueue(async () => (isRefreshPending = false));
     await enqueueTask(tracker.reportChanges);
+    isRefreshPending = false;
   }
 
   function announceText(text: string): void {
