@@ -34,6 +34,7 @@ function setUpComputer() {
     DISPLAY: 'unused',
     CHROME_PATH: browserPath,
     DBUS_SESSION_BUS_ADDRESS: `unix:path=${directory}/absent`,
+    DBUS_SYSTEM_BUS_ADDRESS: `unix:path=${directory}/absent`,
   };
 
   function spawnProgram(name, ...args) {
