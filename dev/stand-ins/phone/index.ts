@@ -30,7 +30,6 @@ export type SimulatedPhone = ReturnType<typeof createSimulatedPhone>;
 export function createSimulatedPhone(environment: PhoneEnvironment, options: PhoneOptions = {}) {
   const context = createStandInContext(environment, options);
   const { lifecycle, network, permissions } = context;
-  const sms = createSmsStandIns(context);
   const files = createFilesStandIn(environment.disk);
   const screenStandIns = createScreenStandIns(context);
 
@@ -55,8 +54,8 @@ export function createSimulatedPhone(environment: PhoneEnvironment, options: Pho
     contacts: createContactsStandIn(context),
     statusMonitor: createStatusMonitorStandIn(context),
     ringer: createRingerStandIn(context),
-    ...sms,
-    ...createCallStandIns(context, sms.smsStore.isDoNotDisturbOn),
+    ...createSmsStandIns(context),
+    ...createCallStandIns(context),
     notificationListener: createNotificationListenerStandIn(context),
     mediaSessions: createMediaSessionsStandIn(context),
     ...screenStandIns,
