@@ -13,9 +13,8 @@ function getLineChange(calls: ModemCall[]): LineChange {
 }
 
 export function createTelephonyStandIn(
-  { permissions }: StandInContext,
+  { permissions, doNotDisturb }: StandInContext,
   modem: Modem,
-  isDoNotDisturbOn: () => Promise<boolean>,
 ) {
   const store = createStore(() => ({ hasService: true, placedNumbers: [] as string[] }));
 
@@ -60,7 +59,7 @@ export function createTelephonyStandIn(
       modem.store.subscribe(({ log }, previous) => {
         if (log !== previous.log) listener();
       }),
-    isDoNotDisturbOn,
+    isDoNotDisturbOn: async () => doNotDisturb.isOn(),
   };
 
   return {
