@@ -70,6 +70,17 @@ describe('launching', () => {
   });
 });
 
+test('turning Apps off ends an app window while the screen stays shared', async () => {
+  const { phone, pairingId, viewer, openViewer } = await startSharing();
+  const appViewer = openViewer(CHAT_PACKAGE);
+  await appViewer.waitForFrame();
+
+  await phone.runtime.toggles.setEnabled(pairingId, 'apps', false);
+
+  await appViewer.waitForMessage({ type: 'ended', reason: 'turned_off' });
+  await expect.poll(() => viewer.getState()?.viewerCount).toBe(1);
+});
+
 describe('two apps', () => {
   test('share a split screen on a computer that reports 7.5 GiB', async () => {
     const { viewer, openViewer } = await startWithTasksApp(7.5 * GB);

@@ -7,6 +7,7 @@ import type { DesktopContext } from '../../context';
 import { createAppLauncher } from './launcher';
 import { openAppShortcuts } from './shortcuts';
 
+export type { AppLauncher } from './launcher';
 export type AppsFeature = ReturnType<typeof createAppsFeature>;
 
 export function createAppsFeature(context: DesktopContext) {

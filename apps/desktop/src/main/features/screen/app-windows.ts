@@ -1,6 +1,6 @@
 import { createSerialQueue } from '@nearside/link';
 import { getErrorCode } from '@nearside/protocol';
-import type { AppLauncher } from '../apps/launcher';
+import type { AppLauncher } from '../apps';
 import type { Viewer } from './viewer';
 
 /** Launches the app of each app window, and ends the windows whose app then leaves the screen. */

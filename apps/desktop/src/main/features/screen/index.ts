@@ -36,6 +36,13 @@ export function createScreenFeature(context: DesktopContext, apps: AppsFeature):
         });
         stream.addViewer(viewer);
         viewer.onClose(() => appWindows.removeViewer(viewer));
+        // The stream itself follows only the toggle of the viewer that started it.
+        viewer.onClose(
+          peer.store.subscribe(() => {
+            if (peer.getRefusal({ feature }) === 'feature_disabled')
+              viewer.close({ type: 'ended', reason: 'turned_off' });
+          }),
+        );
       },
     };
   });

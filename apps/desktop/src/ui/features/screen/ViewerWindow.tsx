@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { IoPlay } from 'react-icons/io5';
 import { useRefusal, type PhoneProps } from '../../app';
 import { Button, EmptyState } from '../../components';
@@ -30,8 +30,12 @@ export function ViewerWindow({
   const isAvailable =
     useRefusal(pairingId, packageName === null ? 'screen' : 'apps', { isLanOnly: true }) === null;
 
+  const hasStarted = useRef(false);
+
   useEffect(() => {
-    if (isAvailable && viewer.store.getState().status === 'idle') viewer.start();
+    if (!isAvailable || hasStarted.current) return;
+    hasStarted.current = true;
+    viewer.start();
   }, [viewer, isAvailable]);
 
   return (

@@ -13,8 +13,6 @@ export interface DecoderListener {
   onUnsupported(): void;
 }
 
-export type FrameDecoder = ReturnType<typeof createFrameDecoder>;
-
 /** Decodes H.264 with WebCodecs. It follows changes of size, and resumes at a key frame after an error. */
 export function createFrameDecoder(listener: DecoderListener) {
   let decoder: VideoDecoder | null = null;
@@ -62,7 +60,6 @@ export function createFrameDecoder(listener: DecoderListener) {
   }
 
   return {
-    close,
     decode(packet: VideoPacket): void {
       const isKeyFrame = packet.type === 'keyFrame';
       queuedSequences.push(packet.sequence);

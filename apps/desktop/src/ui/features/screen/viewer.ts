@@ -1,17 +1,11 @@
 import { getErrorText, type ErrorCode } from '@nearside/protocol';
 import type { Input, Size } from '@nearside/protocol/features/control';
-import { decodeVideoPacket } from '@nearside/protocol/features/video-packet';
 import { createStore } from 'zustand';
-import {
-  VIEWER_SOCKET_PATH,
-  type CompanionMessage,
-  type StreamState,
-  type ViewerMessage,
-} from '../../../shared/viewer-api';
+import { VIEWER_SOCKET_PATH, type StreamState } from '../../../shared/viewer-api';
 import { getApiSocketUrl } from '../../api';
 import { showToast } from '../../components';
 import { END_TEXTS, type EndReason } from './end-texts';
-import { createFrameDecoder } from './frame-decoder';
+import type { PageMessage, WorkerMessage } from './stream-worker';
 
 export type ViewerState =
   | { status: 'idle' }
@@ -30,22 +24,19 @@ export type Viewer = ReturnType<typeof createViewer>;
 function createViewer(pairingId: string, packageName: string | null) {
   const store = createStore<ViewerState>(() => ({ status: 'idle' }));
   const frameListeners = new Set<() => void>();
-  let socket: WebSocket | null = null;
+  let worker: Worker | null = null;
   let latestFrame: VideoFrame | null = null;
-  let closeDecoder = () => {};
 
-  function send(message: ViewerMessage) {
-    if (socket?.readyState === WebSocket.OPEN) socket.send(JSON.stringify(message));
-  }
+  const send = (message: PageMessage) => worker?.postMessage(message);
 
   function updateActiveState(change: Partial<ActiveState>) {
     store.setState((state) => (state.status === 'active' ? { ...state, ...change } : state), true);
   }
 
   function disconnect(nextState: ViewerState) {
-    socket?.close();
-    socket = null;
-    closeDecoder();
+    // This also closes the worker's socket and decoder, and discards its pending messages.
+    worker?.terminate();
+    worker = null;
     latestFrame?.close();
     latestFrame = null;
     store.setState(nextState, true);
@@ -66,10 +57,13 @@ function createViewer(pairingId: string, packageName: string | null) {
     latestFrame = frame;
     if (isResized) updateActiveState({ frameSize: { width, height } });
     frameListeners.forEach((listener) => listener());
+    send({ type: 'frameTaken' });
   }
 
-  function handleMessage(message: CompanionMessage) {
+  function handleMessage(message: WorkerMessage) {
     switch (message.type) {
+      case 'frame':
+        return showFrame(message.frame);
       case 'state':
         return updateActiveState({ stream: message.state });
       case 'launchDeferred':
@@ -85,28 +79,13 @@ function createViewer(pairingId: string, packageName: string | null) {
 
   /** Does nothing while the viewer is active. */
   function start() {
-    if (socket) return;
+    if (worker) return;
     if (!('VideoDecoder' in window)) return end('decoder_unsupported');
-    const decoder = createFrameDecoder({
-      onFrame: showFrame,
-      onConsumed: (sequence) => send({ type: 'acknowledge', sequence }),
-      onKeyFrameNeeded: () => send({ type: 'requestKeyFrame' }),
-      onUnsupported: () => end('decoder_unsupported'),
-    });
-    const nextSocket = new WebSocket(
-      getApiSocketUrl(VIEWER_SOCKET_PATH, {
-        pairingId,
-        ...(packageName !== null && { packageName }),
-      }),
-    );
-    nextSocket.binaryType = 'arraybuffer';
-    nextSocket.onmessage = ({ data }: MessageEvent<string | ArrayBuffer>) => {
-      if (typeof data === 'string') handleMessage(JSON.parse(data) as CompanionMessage);
-      else decoder.decode(decodeVideoPacket(new Uint8Array(data)));
-    };
-    nextSocket.onclose = () => socket === nextSocket && end('link_lost');
-    socket = nextSocket;
-    closeDecoder = decoder.close;
+    worker = new Worker(new URL('./stream-worker.ts', import.meta.url), { type: 'module' });
+    worker.onmessage = ({ data }: MessageEvent<WorkerMessage>) => handleMessage(data);
+    worker.onerror = () => disconnect({ status: 'failed', code: 'internal' });
+    const query = { pairingId, ...(packageName !== null && { packageName }) };
+    send({ type: 'connect', url: getApiSocketUrl(VIEWER_SOCKET_PATH, query) });
     store.setState(
       { status: 'active', stream: null, frameSize: null, isLaunchDeferred: false },
       true,
