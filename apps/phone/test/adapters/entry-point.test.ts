@@ -22,7 +22,9 @@ jest.mock('expo-crypto', () => ({
   getRandomValues: jest.requireActual('node:crypto').randomFillSync,
 }));
 jest.mock('expo-notifications', () =>
-  jest.requireActual('./native-module-mock').createNativeModuleMock(),
+  Object.assign(jest.requireActual('./native-module-mock').createNativeModuleMock(), {
+    addNotificationResponseReceivedListener: () => ({ remove() {} }),
+  }),
 );
 jest.mock('expo-media-library', () => ({
   getPermissionsAsync: async () => ({ accessPrivileges: 'none' }),

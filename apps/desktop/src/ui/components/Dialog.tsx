@@ -3,6 +3,7 @@ import { useId, useLayoutEffect, useRef, type ComponentProps, type ReactNode } f
 import { IoClose } from 'react-icons/io5';
 import { IconButton } from './Button';
 import styles from './Dialog.module.css';
+import { useOpenModals } from './open-modals';
 
 interface ModalProps extends Omit<ComponentProps<'dialog'>, 'onClose' | 'ref'> {
   /** Called on Escape or a click outside. The parent closes the modal by unmounting it. */
@@ -15,10 +16,15 @@ export function Modal({ onClose, className, ...props }: ModalProps) {
 
   useLayoutEffect(() => {
     const dialog = dialogRef.current;
-    dialog?.showModal();
-    dialog?.querySelector<HTMLElement>('[data-autofocus]')?.focus();
-    // Closing before removal returns the focus to the element that had it.
-    return () => dialog?.close();
+    if (!dialog) return;
+    dialog.showModal();
+    dialog.querySelector<HTMLElement>('[data-autofocus]')?.focus();
+    useOpenModals.setState((modals) => [...modals, dialog], true);
+    return () => {
+      // Closing before removal returns the focus to the element that had it.
+      dialog.close();
+      useOpenModals.setState((modals) => modals.filter((modal) => modal !== dialog), true);
+    };
   }, []);
 
   return (

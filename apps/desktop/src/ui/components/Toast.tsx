@@ -1,7 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
+import { createPortal } from 'react-dom';
 import { IoClose } from 'react-icons/io5';
 import { create } from 'zustand';
 import { Button, IconButton } from './Button';
+import { useOpenModals } from './open-modals';
 import styles from './Toast.module.css';
 import { TONE_ICONS, type Tone } from './tone';
 
@@ -75,13 +77,11 @@ export function ToastHost() {
   const toasts = useToasts((state) => state.toasts);
   const hostRef = useRef<HTMLElement>(null);
 
-  // The top layer stacks in opening order, so reopening puts the toasts above any modal.
-  useEffect(() => {
-    if (document.querySelector(':modal')) hostRef.current?.togglePopover(false);
-    hostRef.current?.togglePopover(true);
-  }, [toasts]);
+  // Everything outside the topmost modal is inert, so the toasts move into it.
+  const modal = useOpenModals((modals) => modals.at(-1));
+  useEffect(() => void hostRef.current?.togglePopover(true), [modal]);
 
-  return (
+  const host = (
     <section
       ref={hostRef}
       popover="manual"
@@ -94,4 +94,5 @@ export function ToastHost() {
       ))}
     </section>
   );
+  return modal ? createPortal(host, modal) : host;
 }
