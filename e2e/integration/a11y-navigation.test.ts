@@ -91,6 +91,20 @@ describe('acting on the focus', () => {
     await expectSpoken('Call the dentist, checkbox, checked');
   });
 
+  it('only activates a field with the first Enter', async () => {
+    const { phone, pressKey, reports } = await startReadingApp(CHAT_APP);
+    const field = phone.display
+      .layOutWindows()[0]
+      .widgets.find(({ id }) => id === 'message')!.field!;
+    field.text = 'Draft';
+    await pressKey('Tab');
+
+    await pressKey('Enter');
+    await expect.poll(() => reports).toHaveLength(3);
+
+    expect(reports.at(-1)).toMatchObject({ node: { value: 'Draft' } });
+  });
+
   it('presses no button for a typed space', async () => {
     const { pressKey, typeText, expectSpoken } = await startReadingApp('org.example.weather');
     await pressKey('Tab');

@@ -61,12 +61,13 @@ export function createNodeTreesStandIn({ permissions }: StandInContext, display:
   }
 
   function performWidgetAction(window: SimulatedWindow, widget: PlacedWidget, action: NodeAction) {
+    const supportedActions = widget.field ? ['click', 'focus'] : widget.onClick ? ['click'] : [];
     if (action === 'showOnScreen') {
       display.scrollWindow(window, getRevealDistance(window, widget));
     } else if (action === 'longClick' && widget.onLongClick) {
       widget.onLongClick();
       display.notifyChange();
-    } else if ((action === 'click' && widget.onClick) || (action === 'focus' && widget.field)) {
+    } else if (supportedActions.includes(action)) {
       display.clickWidget(window, widget);
     } else {
       return false;

@@ -60,6 +60,9 @@ export function createCommandRunner(services: ReaderServices, tracker: FocusTrac
       return move(hasShift ? 'backward' : 'forward', (item) => isControl(item.node));
     if (key === 'ArrowDown') return move('forward');
     if (key === 'ArrowUp') return move('backward');
+    // The first Enter in a field only activates it, as a tap does.
+    if (node.isEditable && key === 'Enter' && !node.isFocused)
+      return (await performAction(node, 'click')) ?? repeatFocus();
     if (node.isEditable) return editField(node, (keyboard) => keyboard.pressKey(keyPress, null));
 
     switch (key) {

@@ -4,6 +4,7 @@ import type { NodeAction, TreeNode } from '../../platform/node-trees';
 import { findRevealedItem, findScrollContainer, listItemsBeyond, orderItems } from './cursor';
 import { isInSubtree, type Item } from './focus-order';
 import type { FocusTracker, ReaderServices } from './focus-tracker';
+import { isPager } from './roles';
 
 /** The time that an app gets to finish a scroll or to show the result of an action. */
 const SETTLE_DELAY_MS = 250;
@@ -44,8 +45,9 @@ export function createNavigator({ nodeTrees, scheduler }: ReaderServices, tracke
     for (let scrollCount = 0; origin && scrollCount < MAX_SCROLL_COUNT; scrollCount++) {
       const match = listItemsBeyond(tracker.getState().items, origin, direction).find(isMatch);
       const container = findScrollContainer(origin, direction);
-      // The rest of a list comes before whatever follows the list.
-      if (!container || (match && isInSubtree(match, container.id))) return match;
+      // The rest of a list comes before whatever follows it. A pager turns only on request.
+      if (!container || isPager(container) || (match && isInSubtree(match, container.id)))
+        return match;
       origin = await scrollContainer(container, direction);
       if (!origin) return tracker.getState().items.find(({ node }) => node.id === match?.node.id);
       if (isMatch(origin)) return origin;

@@ -37,3 +37,7 @@ export function isContainer(node: TreeNode): boolean {
   const hasRows = node.isCollection && node.children.length > 0 && getRole(node) !== 'dropdown';
   return hasRows || node.className === 'android.webkit.WebView';
 }
+
+export function isPager({ className }: TreeNode): boolean {
+  return className.endsWith('.ViewPager');
+}

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { IoAccessibility, IoPlay, IoStop } from 'react-icons/io5';
 import { useShortcut } from '../../app';
 import { Banner, Button, formatShortcut, PaneHeader, SectionLabel } from '../../components';
@@ -15,6 +16,12 @@ interface PanelProps {
 }
 
 export function StartPanel({ session, state: { endText } }: PanelProps) {
+  const startButtonRef = useRef<HTMLButtonElement>(null);
+  useEffect(() => {
+    // The panel also appears when the phone reconnects, while the user may be typing elsewhere.
+    if (!document.activeElement?.matches('input, textarea')) startButtonRef.current?.focus();
+  }, []);
+
   return (
     <>
       <PaneHeader title="Reader" subtitle="Use your phone’s apps by keyboard and speech" />
@@ -36,7 +43,7 @@ export function StartPanel({ session, state: { endText } }: PanelProps) {
               variant="primary"
               size="large"
               icon={IoPlay}
-              autoFocus
+              ref={startButtonRef}
               aria-description={`Your keys then go to the phone, until you press ${formatShortcut(LEAVE_SHORTCUT)}.`}
               onClick={session.start}
             >
