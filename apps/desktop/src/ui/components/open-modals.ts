@@ -1,0 +1,4 @@
+import { create } from 'zustand';
+
+/** The open modal dialogs, topmost last. */
+export const useOpenModals = create<HTMLDialogElement[]>(() => []);
