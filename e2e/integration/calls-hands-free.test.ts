@@ -64,13 +64,11 @@ it('keeps showing the call when Bluetooth drops', async () => {
 
   phone.bluetooth.setStatus('notConnected');
 
-  await expect
-    .poll(getLine)
-    .toMatchObject({
-      calls: [{ state: 'active' }],
-      audio: 'not_connected',
-      hasHandsFreeControl: false,
-    });
+  await expect.poll(getLine).toMatchObject({
+    calls: [{ state: 'active' }],
+    audio: 'not_connected',
+    hasHandsFreeControl: false,
+  });
 });
 
 it('ignores the calls of another phone that is connected to the computer', async () => {

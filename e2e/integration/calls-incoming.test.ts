@@ -172,6 +172,16 @@ describe('a second incoming call', () => {
     await expect.poll(describeCalls).toEqual(['Maya: active']);
   });
 
+  it('does not hang up the first when it is declined just after it stopped ringing', async () => {
+    const { phone, desktop, pairingId, getCallId } = await startCallWaiting();
+    const callId = await getCallId('ringing');
+    phone.modem.endRemotely();
+
+    await desktop.api.calls.end({ pairingId, callId }).catch(() => {});
+
+    expect(phone.modem.store.getState().calls).toMatchObject([{ number: MAYA, state: 'active' }]);
+  });
+
   it('is not declined by a request to hang up the first', async () => {
     const { endCall } = await startCallWaiting();
     await expect(endCall('active')).rejects.toMatchObject({ cause: { code: 'call_waiting' } });

@@ -76,6 +76,7 @@ export function createCallCommands(context: FeatureContext, tracker: CallTracker
     /** Android chooses the call that it ends, so a request for any other call is refused. */
     async endCall(callId: string): Promise<void> {
       const { state, isOnHold } = getLiveCall(callId);
+      if (state === 'ringing' && tracker.isOutcomePending()) throw new LinkError('call_ended');
       if (state === 'active' && findRingingCall(tracker.getCalls())) {
         throw new LinkError('call_waiting');
       }

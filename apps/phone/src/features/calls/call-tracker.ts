@@ -54,9 +54,10 @@ export function createCallTracker({ services, permissions, logger, onStop }: Fea
       updateCalls(isRinging ? answerRingingCall : (calls, now) => startCall(calls, call, now));
     } else if (isRinging) {
       clearWaitingTimeout();
-      cancelWaitingTimeout = scheduler.schedule(WAITING_CALL_TIMEOUT_MS, () =>
-        updateCalls(answerRingingCall),
-      );
+      cancelWaitingTimeout = scheduler.schedule(WAITING_CALL_TIMEOUT_MS, () => {
+        cancelWaitingTimeout = null;
+        updateCalls(answerRingingCall);
+      });
     }
   }
 
@@ -111,6 +112,8 @@ export function createCallTracker({ services, permissions, logger, onStop }: Fea
     },
     markRejected: (callId: string) =>
       updateCalls((calls, now) => finishCall(calls, callId, 'rejected', now)),
+    /** True while a waiting call has stopped ringing and its outcome is not known yet. */
+    isOutcomePending: () => cancelWaitingTimeout !== null,
     clearCalls: () => store.setState({ calls: [] }),
   };
 }

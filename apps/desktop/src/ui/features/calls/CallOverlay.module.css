@@ -1,12 +1,21 @@
-/* Covers the sidebar's lower end, and so none of a tab's controls. */
 .stack {
   position: fixed;
   z-index: 5;
-  bottom: var(--space-md);
-  left: var(--space-md);
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: var(--space-sm);
+}
+.banners {
+  composes: stack;
+  inset: 68px 0 auto;
+  width: min(560px, 100vw - 2 * var(--space-lg));
+  margin-inline: auto;
+}
+/* A bar stays for the whole call, so it covers the sidebar's lower end and none of a tab. */
+.bars {
+  composes: stack;
+  bottom: var(--space-md);
+  left: var(--space-md);
   width: calc(clamp(280px, 24vw, 340px) - 2 * var(--space-md));
 }
 .banner,
@@ -18,13 +27,15 @@
   animation: enter var(--motion-transition);
 }
 .banner {
-  display: grid;
-  grid-template-columns: minmax(0, 1fr);
+  display: flex;
+  align-items: center;
   gap: var(--space-lg);
   padding: var(--space-lg);
 }
 .caller {
   display: flex;
+  flex: 1;
+  min-width: 0;
   align-items: center;
   gap: var(--space-md);
 }
@@ -51,12 +62,8 @@
 }
 .actions {
   display: flex;
-  flex-wrap: wrap-reverse;
+  flex: none;
   gap: var(--space-sm);
-}
-.actions > * {
-  flex: 1 0 auto;
-  padding-inline: var(--space-md);
 }
 .bar {
   display: flex;

@@ -1,14 +1,21 @@
+import type { ComponentType } from 'react';
 import { IoCall } from 'react-icons/io5';
 import type { PhoneSummary } from '../../api';
 import { navigate, usePhones, useRoute, useShortcut, type PhoneProps } from '../../app';
 import { Button, IconButton } from '../../components';
-import { describeNumber, PersonAvatar } from '../contacts';
+import { describeNumber } from '../contacts';
 import { ANSWER_SHORTCUT, answerCall, END_SHORTCUT, endCall, useSetupDialog } from './call-actions';
+import { CallerAvatar } from './CallerAvatar';
 import styles from './CallOverlay.module.css';
 import { CallStatus } from './CallStatus';
 import { HangUpIcon } from './HangUpIcon';
 import { SetupDialog } from './SetupDialog';
 import { type CallView, type Line, useLine } from './use-line';
+
+interface PhoneCallProps {
+  phone: PhoneSummary;
+  isSelected: boolean;
+}
 
 interface CallProps extends PhoneProps {
   call: CallView;
@@ -27,7 +34,7 @@ function IncomingCallBanner({
     <section aria-label={title} className={styles.banner}>
       <div role="alert" className={styles.caller}>
         <span className={styles.pulse}>
-          <PersonAvatar pairingId={pairingId} person={person} size={52} />
+          <CallerAvatar pairingId={pairingId} person={person} size={52} />
         </span>
         <div className={styles.text}>
           <small className="truncate">{phoneName ? `${title} on ${phoneName}` : title}</small>
@@ -56,7 +63,7 @@ function OngoingCallBar({ pairingId, call }: CallProps) {
         className={styles.summary}
         onClick={() => navigate('calls', { phone: pairingId })}
       >
-        <PersonAvatar pairingId={pairingId} person={call.person} size={32} />
+        <CallerAvatar pairingId={pairingId} person={call.person} size={32} />
         <bdi className="truncate">{call.person.displayName}</bdi>
         <span className={styles.status}>
           <CallStatus call={call} />
@@ -72,11 +79,10 @@ function OngoingCallBar({ pairingId, call }: CallProps) {
   );
 }
 
-function PhoneCalls({ phone, isSelected }: { phone: PhoneSummary; isSelected: boolean }) {
+function PhoneBanner({ phone, isSelected }: PhoneCallProps) {
   const { pairingId } = phone;
   const line = useLine(pairingId);
   const { ringingCall, currentCall } = line;
-  const isInCallViewShown = useRoute((route) => route.page === 'calls') && isSelected;
   const endableCall = ringingCall ?? currentCall;
   useShortcut(
     ringingCall ? ANSWER_SHORTCUT : null,
@@ -87,37 +93,37 @@ function PhoneCalls({ phone, isSelected }: { phone: PhoneSummary; isSelected: bo
     () => endableCall && endCall(pairingId, endableCall.id),
   );
 
+  if (!ringingCall) return null;
   return (
-    <>
-      {currentCall && !isInCallViewShown && (
-        <OngoingCallBar pairingId={pairingId} call={currentCall} />
-      )}
-      {ringingCall && (
-        <IncomingCallBanner
-          pairingId={pairingId}
-          call={ringingCall}
-          line={line}
-          phoneName={isSelected ? null : phone.name}
-        />
-      )}
-    </>
+    <IncomingCallBanner
+      pairingId={pairingId}
+      call={ringingCall}
+      line={line}
+      phoneName={isSelected ? null : phone.name}
+    />
   );
+}
+
+function PhoneBar({ phone: { pairingId }, isSelected }: PhoneCallProps) {
+  const { currentCall } = useLine(pairingId);
+  const isInCallViewShown = useRoute((route) => route.page === 'calls') && isSelected;
+  if (!currentCall || isInCallViewShown) return null;
+  return <OngoingCallBar pairingId={pairingId} call={currentCall} />;
 }
 
 /** The calls of every phone, above every page. */
 export function CallOverlay({ pairingId }: PhoneProps) {
   const setupRequest = useSetupDialog((state) => state.request);
+  const phones = usePhones();
+  const renderPhones = (Component: ComponentType<PhoneCallProps>) =>
+    phones.map((phone) => (
+      <Component key={phone.pairingId} phone={phone} isSelected={phone.pairingId === pairingId} />
+    ));
+
   return (
     <>
-      <div className={styles.stack}>
-        {usePhones().map((phone) => (
-          <PhoneCalls
-            key={phone.pairingId}
-            phone={phone}
-            isSelected={phone.pairingId === pairingId}
-          />
-        ))}
-      </div>
+      <div className={styles.banners}>{renderPhones(PhoneBanner)}</div>
+      <div className={styles.bars}>{renderPhones(PhoneBar)}</div>
       {setupRequest && <SetupDialog {...setupRequest} />}
     </>
   );

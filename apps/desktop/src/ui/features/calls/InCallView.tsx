@@ -8,9 +8,10 @@ import {
 } from 'react-icons/io5';
 import type { PhoneProps } from '../../app';
 import { Button, Pill } from '../../components';
-import { describeNumber, PersonAvatar } from '../contacts';
+import { describeNumber } from '../contacts';
 import { AudioStatus } from './AudioStatus';
 import { endCall, sendTones, swapCalls } from './call-actions';
+import { CallerAvatar } from './CallerAvatar';
 import styles from './CallPane.module.css';
 import { CallStatus } from './CallStatus';
 import { HangUpIcon } from './HangUpIcon';
@@ -66,7 +67,7 @@ export function InCallView({ pairingId, call, line }: InCallProps) {
       <div className={styles.column}>
         {line.otherCalls.map((otherCall) => (
           <p key={otherCall.id} className={styles.otherCall}>
-            <PersonAvatar pairingId={pairingId} person={otherCall.person} size={28} />
+            <CallerAvatar pairingId={pairingId} person={otherCall.person} size={28} />
             <bdi className="truncate">{otherCall.person.displayName}</bdi>
             <small>
               <CallStatus call={otherCall} />
@@ -74,7 +75,7 @@ export function InCallView({ pairingId, call, line }: InCallProps) {
           </p>
         ))}
         <div className={styles.identity}>
-          {!isKeypadOpen && <PersonAvatar pairingId={pairingId} person={person} size={112} />}
+          {!isKeypadOpen && <CallerAvatar pairingId={pairingId} person={person} size={112} />}
           <h2>
             <bdi>{person.displayName}</bdi>
           </h2>

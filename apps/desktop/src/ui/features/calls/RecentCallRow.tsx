@@ -10,8 +10,8 @@ import {
 import type { RecentCallView } from '../../../main/features/calls/views';
 import { navigate, type PhoneProps, showErrorToast } from '../../app';
 import { IconButton } from '../../components';
-import { PersonAvatar } from '../contacts';
 import { placeCall } from './call-actions';
+import { CallerAvatar } from './CallerAvatar';
 import styles from './RecentCalls.module.css';
 
 const KINDS = {
@@ -29,7 +29,7 @@ interface RecentCallRowProps extends PhoneProps {
 export function RecentCallRow({ pairingId, call, isLineBusy }: RecentCallRowProps) {
   const { person, kind, durationMs, startedAt } = call;
   const { label, Icon } = KINDS[kind];
-  const details = [label, durationMs > 0 && formatDuration(durationMs), person.label];
+  const details = [label, durationMs > 0 && formatDuration(durationMs)];
   const { mutate, isPending } = useMutation({
     mutationFn: () => placeCall(pairingId, person.address),
     onError: showErrorToast,
@@ -37,7 +37,7 @@ export function RecentCallRow({ pairingId, call, isLineBusy }: RecentCallRowProp
 
   return (
     <li className={styles.row} data-kind={kind}>
-      <PersonAvatar pairingId={pairingId} person={person} />
+      <CallerAvatar pairingId={pairingId} person={person} />
       <div className={styles.text}>
         <bdi className="truncate" title={person.formattedAddress}>
           {person.displayName}
@@ -45,6 +45,7 @@ export function RecentCallRow({ pairingId, call, isLineBusy }: RecentCallRowProp
         <small>
           <Icon aria-hidden />
           <span className="truncate">{details.filter(Boolean).join(' · ')}</span>
+          {person.label && <span className={styles.numberLabel}>· {person.label}</span>}
         </small>
       </div>
       <time dateTime={new Date(startedAt).toISOString()}>{formatClockTime(startedAt)}</time>

@@ -60,7 +60,13 @@
   justify-content: end;
   width: 72px;
 }
+.numberLabel {
+  white-space: nowrap;
+}
 @container (width < 400px) {
+  .numberLabel {
+    display: none;
+  }
   .row {
     gap: var(--space-sm);
   }
