@@ -53,6 +53,30 @@ test.describe('one photo', () => {
     ]);
   });
 
+  test('is revealed from the toast above the viewer', async ({ desktopPage: page, desktop }) => {
+    await getViewer(page).getByRole('button', { name: 'Save' }).click();
+    const toasts = page.getByRole('region', { name: 'Status updates' });
+    await toasts.getByRole('button', { name: 'Show in folder' }).click();
+    await expect
+      .poll(() => desktop.services.shell.revealedPaths)
+      .toEqual([expect.stringContaining('sheet.png')]);
+  });
+
+  test('is dragged out as a URL of its original', async ({ desktopPage: page, request }) => {
+    const downloadUrl = await getViewer(page)
+      .getByRole('img')
+      .evaluate((image) => {
+        const dataTransfer = new DataTransfer();
+        image.dispatchEvent(new DragEvent('dragstart', { dataTransfer, bubbles: true }));
+        return dataTransfer.getData('DownloadURL');
+      });
+    const [, url] = downloadUrl.split(':sheet.png:');
+    expect(await sharp(await (await request.get(url)).body()).metadata()).toMatchObject({
+      format: 'png',
+      width: 800,
+    });
+  });
+
   test('returns to the phone rotated, cropped and drawn on', async ({
     desktopPage: page,
     nodePhone,

@@ -4,6 +4,7 @@ import {
   type Photo,
 } from '@nearside/protocol/features/photos';
 import { getApiErrorText } from '../../api';
+import { ErrorState } from '../../app';
 import { Banner, Button, Spinner } from '../../components';
 import { BitmapCanvas } from './BitmapCanvas';
 import styles from './Lightbox.module.css';
@@ -15,6 +16,9 @@ export function ViewerImage({ pairingId, photo }: { pairingId: string; photo: Ph
   const thumbnail = useRendition(pairingId, thumbnailRendition, photo);
   const preview = useRendition(pairingId, previewRendition, photo);
   const image = preview.data ?? thumbnail.data;
+  const error = preview.isFetching ? null : preview.error;
+  if (error && !image)
+    return <ErrorState title="Could not show this photo" error={error} onRetry={preview.refetch} />;
   return (
     <>
       {image && (
@@ -27,18 +31,18 @@ export function ViewerImage({ pairingId, photo }: { pairingId: string; photo: Ph
         />
       )}
       {preview.isFetching && <Spinner className={styles.spinner} />}
-      {preview.error && !preview.isFetching && (
+      {error && (
         <div className={styles.notice}>
           <Banner
             tone="warning"
-            title={image ? 'Showing a small version' : 'Could not show this photo'}
+            title="Showing a small version"
             action={
               <Button size="small" onClick={() => preview.refetch()}>
                 Try again
               </Button>
             }
           >
-            {getApiErrorText(preview.error)}
+            {getApiErrorText(error)}
           </Banner>
         </div>
       )}
