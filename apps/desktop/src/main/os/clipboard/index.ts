@@ -1,6 +1,7 @@
 import { LinkError } from '@nearside/protocol';
 import type { Clip } from '@nearside/protocol/features/clipboard';
 import { startClipboardProcess, type ClipboardProcess } from './process';
+import { createClipboardRunner } from './runner';
 import { hasSensitiveFormat } from './sensitive-formats';
 
 /** The name of PNG on X11, Windows and macOS. */
@@ -53,38 +54,20 @@ function writeClip({ call }: ClipboardProcess, clip: Clip): Promise<void> {
   return call('setImageBase64', Buffer.from(clip.bytes).toString('base64').replace(/=+$/, ''));
 }
 
-export function createSystemClipboard({
-  platform,
-  env,
-}: Pick<NodeJS.Process, 'platform' | 'env'>): SystemClipboard {
-  /** On X11, the process that wrote a clip serves it to other programs. */
-  let selectionOwner: ClipboardProcess | undefined;
-
-  async function runInProcess<Result>(task: (child: ClipboardProcess) => Promise<Result>) {
-    const child = startClipboardProcess(env);
-    try {
-      return await task(child);
-    } finally {
-      if (child !== selectionOwner) child.stop();
-    }
-  }
-
+export function createSystemClipboard(
+  host: Pick<NodeJS.Process, 'platform' | 'env'>,
+): SystemClipboard {
+  const { runTask, runWriteTask } = createClipboardRunner(host);
   return {
     isAvailable: () =>
-      runInProcess(({ call }) => call('hasText')).then(
+      runTask(({ call }) => call('hasText')).then(
         () => true,
         () => false,
       ),
-    read: () => runInProcess(readClip),
-    write: (clip) =>
-      runInProcess(async (child) => {
-        await writeClip(child, clip);
-        if (platform !== 'linux') return;
-        selectionOwner?.stop();
-        selectionOwner = child;
-      }),
+    read: () => runTask(readClip),
+    write: (clip) => runWriteTask((child) => writeClip(child, clip)),
     async watch(listener, signal) {
-      const child = startClipboardProcess(env);
+      const child = startClipboardProcess(host.env);
       signal.addEventListener('abort', child.stop);
       child.onChange(listener);
       await child.call('startWatch');
