@@ -1,30 +1,20 @@
 import { pathToFileURL } from 'node:url';
-import { LinkError } from '@nearside/protocol';
+import { createClipboardRunner } from './clipboard/runner';
 
 /** Puts files on the system clipboard, for pasting into a file manager or a message. */
 export interface FileClipboard {
-  /** Rejects with `unavailable` where the system has no clipboard. */
+  /** Rejects with `clipboard_unavailable` where the system has no clipboard. */
   copyFiles(paths: string[]): Promise<void>;
 }
 
-export function createFileClipboard({
-  platform,
-  env,
-}: Pick<NodeJS.Process, 'platform' | 'env'>): FileClipboard {
+export function createFileClipboard(host: Pick<NodeJS.Process, 'platform' | 'env'>): FileClipboard {
+  const { runWriteTask } = createClipboardRunner(host);
   return {
-    async copyFiles(paths) {
-      // The native module panics without an X server.
-      if (platform === 'linux' && !env.DISPLAY)
-        throw new LinkError('unavailable', 'DISPLAY is not set');
-      try {
-        const { setFiles } = await import('@crosscopy/clipboard');
-        // X11 takes `text/uri-list`; the other systems take paths.
-        await setFiles(
-          platform === 'linux' ? paths.map((path) => pathToFileURL(path).href) : paths,
-        );
-      } catch (cause) {
-        throw new LinkError('unavailable', 'the system clipboard refused the files', { cause });
-      }
+    copyFiles(paths) {
+      // X11 takes `text/uri-list`; the other systems take paths.
+      const files =
+        host.platform === 'linux' ? paths.map((path) => pathToFileURL(path).href) : paths;
+      return runWriteTask(({ call }) => call('setFiles', files));
     },
   };
 }
