@@ -83,7 +83,7 @@
   color: var(--color-accent);
 }
 
-@container content (width < 950px) {
+@container content (width < 1080px) {
   .search {
     justify-content: center;
     width: 36px;
@@ -95,12 +95,21 @@
     display: none;
   }
 }
-@container content (width < 800px) {
+@container content (width < 920px) {
   .tab {
     gap: 6px;
     padding: 0 10px;
   }
   .tab > svg {
     display: none;
+  }
+}
+@container content (width < 720px) {
+  .tab {
+    gap: var(--space-xs);
+    padding: 0 6px;
+  }
+  .tab::after {
+    inset-inline: 6px;
   }
 }
