@@ -36,7 +36,9 @@ const OFONO: TelephonyApi = {
     // oFono also lists the computer's own modems, and paired phones that are not connected.
     return modems
       .filter(([, properties]) => getText(properties, 'Type') === 'hfp')
-      .filter(([, { Interfaces }]) => Interfaces?.value.includes(OFONO.gatewayInterface))
+      .filter(([, { Interfaces }]) =>
+        (Interfaces?.value as string[] | undefined)?.includes(OFONO.gatewayInterface),
+      )
       .map(([path, properties]) => ({ path, address: getText(properties, 'Serial') }));
   },
   listCalls: async (service, gatewayPath) =>

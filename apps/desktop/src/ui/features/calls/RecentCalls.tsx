@@ -49,7 +49,7 @@ export function RecentCalls({ pairingId, isLineBusy }: PhoneProps & { isLineBusy
   return (
     <>
       <PaneHeader title="Recent calls">
-        <SegmentedControl
+        <SegmentedControl<Filter>
           label="Show"
           value={filter}
           options={FILTER_OPTIONS}
