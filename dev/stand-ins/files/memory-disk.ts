@@ -62,6 +62,7 @@ export function createMemoryDisk(): PhoneDisk {
 
   return {
     getStagingArea,
+    listStagingAreaIds: async () => [...stagedFilesByJobId.keys()],
     getVersion,
     read: async (uri, offset, length) =>
       new Uint8Array(

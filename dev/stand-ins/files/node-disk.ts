@@ -5,7 +5,10 @@ import {
   getMimeType,
   readFileRange,
 } from '@nearside/desktop/src/main/transfers/source-files';
-import { createStagingArea } from '@nearside/desktop/src/main/transfers/staging-area';
+import {
+  createStagingArea,
+  listStagingAreaIds,
+} from '@nearside/desktop/src/main/transfers/staging-area';
 import { getPublicDirectory } from '@nearside/phone/src/platform/files';
 import type { PhoneDisk } from './disk';
 
@@ -20,6 +23,7 @@ export function createNodeDisk(directory: string): PhoneDisk {
       mime: getMimeType(uri),
       ...(await getFileVersion(uri)),
     }),
+    listStagingAreaIds: () => listStagingAreaIds(join(directory, 'staging')),
     getStagingArea: (jobId) =>
       createStagingArea(join(directory, 'staging', jobId), ({ mime }) =>
         join(directory, getPublicDirectory(mime)),

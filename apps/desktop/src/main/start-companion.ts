@@ -16,6 +16,7 @@ import { openSettings } from './settings';
 import { PRIVATE_DIRECTORY_MODE } from './storage/files';
 import { createPairingRepository } from './storage/pairing-repository';
 import { openPhoneStorage } from './storage/phone-storage';
+import { removeTemporaryFiles } from './storage/temporary-files';
 import { createTransferHost } from './transfers/transfer-host';
 import { createAppWindow, createUiUrl } from './window';
 
@@ -53,6 +54,7 @@ async function startParts(
   const { scheduler, logger, network } = services;
 
   await mkdir(dataDirectory, { recursive: true, mode: PRIVATE_DIRECTORY_MODE });
+  await removeTemporaryFiles(dataDirectory);
   const settings = openSettings(dataDirectory, services);
   const pairings = createPairingRepository(dataDirectory, logger);
   const phoneStorage = await openPhoneStorage(dataDirectory, services.secrets, logger);

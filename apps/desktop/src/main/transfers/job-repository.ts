@@ -4,6 +4,7 @@ import { createSerialQueue } from '@nearside/link';
 import type { JobRepository } from '@nearside/link/transfer';
 import writeFileAtomic from 'write-file-atomic';
 import { PRIVATE_DIRECTORY_MODE, PRIVATE_FILE_MODE } from '../storage/files';
+import { removeTemporaryFiles } from '../storage/temporary-files';
 
 /** Keeps each job in its own file in `directory`. */
 export function createJobRepository(directory: string): JobRepository {
@@ -14,6 +15,7 @@ export function createJobRepository(directory: string): JobRepository {
     list: () =>
       enqueue(async () => {
         await mkdir(directory, { recursive: true, mode: PRIVATE_DIRECTORY_MODE });
+        await removeTemporaryFiles(directory);
         const texts: string[] = [];
         for (const name of await readdir(directory)) {
           if (name.endsWith('.json')) texts.push(await readFile(join(directory, name), 'utf8'));

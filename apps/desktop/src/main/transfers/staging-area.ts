@@ -1,5 +1,5 @@
 import { constants, fdatasync } from 'node:fs';
-import { mkdir, rename, rm, stat, statfs, utimes } from 'node:fs/promises';
+import { link, mkdir, readdir, rename, rm, stat, statfs, unlink, utimes } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { getNumberedName, type PublishTarget, type StagingArea } from '@nearside/link/transfer';
@@ -24,6 +24,30 @@ async function createWithFreeName(
   }
 }
 
+/** Rejects with `EEXIST`. A link appears complete or not at all, whenever the process ends. */
+async function moveWithoutOverwriting(source: string, destination: string): Promise<void> {
+  try {
+    await link(source, destination);
+  } catch (error) {
+    if (hasErrorCode(error, 'EEXIST')) throw error;
+    // FAT and some network file systems have no links. A rename overwrites, so the name is claimed first.
+    await withDescriptor(destination, 'wx', async () => {});
+    return rename(source, destination).catch(async (renameError: unknown) => {
+      await rm(destination);
+      throw renameError;
+    });
+  }
+  await unlink(source);
+}
+
+/** Returns what follows `prefix` in the names in `directory`, which may be missing. */
+export async function listStagingAreaIds(directory: string, prefix = ''): Promise<string[]> {
+  const names = await readdir(directory).catch((error: unknown) =>
+    hasErrorCode(error, 'ENOENT') ? [] : throwWriteError(error),
+  );
+  return names.filter((name) => name.startsWith(prefix)).map((name) => name.slice(prefix.length));
+}
+
 /** An existing directory is reused. A file with a directory's name makes it take a numbered one. */
 async function createDirectories(root: string, names: string[]): Promise<string> {
   await mkdir(root, { recursive: true });
@@ -40,7 +64,7 @@ async function createDirectories(root: string, names: string[]): Promise<string>
 
 /**
  * Stages files in `directory` and publishes them under `getRoot(target)`. Both must be on one
- * file system, so that publishing is a rename.
+ * file system, so that publishing copies nothing.
  */
 export function createStagingArea(
   directory: string,
@@ -61,15 +85,10 @@ export function createStagingArea(
     const { modifiedAt, mime } = target;
     if (modifiedAt !== null) await utimes(getPath(fileIndex), new Date(), new Date(modifiedAt));
     const parent = await createDirectories(getRoot(target), target.directories);
-    // A rename overwrites, so the name is first claimed with an exclusive create.
     const name = await createWithFreeName(target.name, (free) =>
-      withDescriptor(join(parent, free), 'wx', async () => {}),
+      moveWithoutOverwriting(getPath(fileIndex), join(parent, free)),
     );
     const uri = join(parent, name);
-    await rename(getPath(fileIndex), uri).catch(async (error: unknown) => {
-      await rm(uri);
-      throw error;
-    });
     return { uri, name, mime };
   }
 

@@ -14,7 +14,9 @@ import { readBody } from '../http/body';
 import { createJobRepository } from './job-repository';
 import { nodeCipher } from './node-cipher';
 import { getFileVersion, readFileRange } from './source-files';
-import { createStagingArea } from './staging-area';
+import { createStagingArea, listStagingAreaIds } from './staging-area';
+
+const STAGING_PREFIX = '.nearside-';
 
 export interface TransferHostOptions {
   dataDirectory: string;
@@ -52,9 +54,10 @@ export function createTransferHost({
     async releaseSource(path) {
       if (dirname(path) === getUploadDirectory(dataDirectory)) await rm(path, { force: true });
     },
-    getStagingArea(jobId, outputDirectory) {
+    listStagingAreaIds: () => listStagingAreaIds(getDownloadDirectory(), STAGING_PREFIX),
+    getStagingArea(areaId, outputDirectory) {
       const root = outputDirectory ?? getDownloadDirectory();
-      return createStagingArea(join(root, `.nearside-${jobId}`), () => root);
+      return createStagingArea(join(root, STAGING_PREFIX + areaId), () => root);
     },
   };
 

@@ -55,6 +55,7 @@ export function createFiles(): Files {
     getVersion,
     retainSource,
     getStagingArea,
+    listStagingAreaIds: () => NearsideFiles.listStaging().catch(throwLinkError),
     read: (uri, offset, length) => NearsideFiles.read(uri, offset, length).catch(throwLinkError),
     releaseSource: (uri) => NearsideFiles.releaseSource(uri).catch(throwLinkError),
     pickFiles: () => NearsideFiles.pickFiles().catch(throwLinkError),
