@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@nearside/protocol';
 import { expect, test } from '../support/playwright';
 
 test('a clip crosses in each direction with one click', async ({
@@ -6,6 +7,7 @@ test('a clip crosses in each direction with one click', async ({
   phone,
   desktop,
   pair,
+  advanceClock,
 }) => {
   await pair();
   const desktopClipboard = desktop.services.clipboard;
@@ -15,6 +17,8 @@ test('a clip crosses in each direction with one click', async ({
   await expect(phonePage.getByText('Copied to Studio Laptop')).toBeVisible();
   expect(desktopClipboard.store.getState().clip).toEqual({ type: 'text', text: 'Gate B12' });
 
+  // Copies are ordered only when more than the link's latency separates them.
+  await advanceClock(5 * SECOND_MS);
   desktopClipboard.copy({ type: 'text', text: 'Seat 14C' });
   await desktopPage.getByRole('button', { name: 'Send clipboard' }).click();
   await expect(desktopPage.getByText('Text copied to your phone')).toBeVisible();
