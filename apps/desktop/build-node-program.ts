@@ -7,7 +7,6 @@ import { build } from 'esbuild';
  * directory, or are CommonJS, whose named exports a split bundle loses.
  */
 const EXTERNAL_PACKAGES = [
-  '@crosscopy/clipboard',
   '@napi-rs/keyring',
   '@jellybrick/dbus-next',
   'bonjour-service',
