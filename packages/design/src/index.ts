@@ -4,4 +4,5 @@ export * from './feature-texts';
 export * from './formatters';
 export * from './mark';
 export * from './palettes';
+export * from './search';
 export * from './tokens';

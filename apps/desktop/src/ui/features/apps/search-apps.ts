@@ -1,15 +1,12 @@
+import { createTextMatcher, foldText } from '@nearside/design';
 import type { App } from '@nearside/protocol/features/apps';
-
-function foldText(text: string): string {
-  return text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase().trim();
-}
 
 /** Returns the apps whose label holds every word of `query`, those that start with it first. */
 export function searchApps(apps: App[], query: string): App[] {
-  const foldedQuery = foldText(query);
-  const words = foldedQuery.split(/\s+/);
-  const getRank = ({ label }: App) => (foldText(label).startsWith(foldedQuery) ? 0 : 1);
+  const isMatch = createTextMatcher(query);
+  const prefix = foldText(query).trim();
+  const getRank = ({ label }: App) => (foldText(label).startsWith(prefix) ? 0 : 1);
   return apps
-    .filter(({ label }) => words.every((word) => foldText(label).includes(word)))
+    .filter(({ label }) => isMatch(label))
     .sort((first, second) => getRank(first) - getRank(second));
 }
