@@ -26,6 +26,16 @@ const DEVICE = {
 };
 
 const GLOBALS_ABSENT_FROM_HERMES = ['Buffer', 'document', 'window', 'localStorage', '__dirname'];
+/** Those that the `lib` of tsconfig.base.json declares. */
+const PROPERTIES_ABSENT_FROM_HERMES = [
+  'toSorted',
+  'throwIfAborted',
+  'DisplayNames',
+  'ListFormat',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+];
 
 function restrictImports(files, patterns, ignores = []) {
   return {
@@ -78,6 +88,10 @@ export default defineConfig(
       'no-restricted-properties': [
         'error',
         { object: 'crypto', property: 'subtle', message: 'Hermes has no crypto.subtle.' },
+        ...PROPERTIES_ABSENT_FROM_HERMES.map((property) => ({
+          property,
+          message: 'Hermes and React Native lack it.',
+        })),
       ],
     },
   },

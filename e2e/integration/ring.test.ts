@@ -128,6 +128,14 @@ describe('a ring', () => {
     await expect.poll(getAlarm).toEqual(STOPPED);
   });
 
+  it('has its volume restored when total silence ends', async () => {
+    const { phone, desktop, pairingId, getAlarm } = await startRingingDevices();
+    phone.ringer.setMuted(true);
+    await desktop.api.ring.stop({ pairingId });
+    phone.ringer.setMuted(false);
+    await expect.poll(getAlarm).toEqual(STOPPED);
+  });
+
   it('can be stopped by another paired computer', async () => {
     const { phone, addDesktop, pair, getAlarm } = await startRingingDevices();
     const otherDesktop = await addDesktop({ name: 'Laptop' });

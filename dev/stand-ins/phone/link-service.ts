@@ -12,20 +12,21 @@ export function createLinkServiceStandIn(
   const store = createPersistentStore(storage, 'linkService', {
     /** The text of the service's notification, or null while the service is stopped. */
     statusText: null as string | null,
+    isWakeLockHeld: false,
     isPaused: false,
     isTileAdded: false,
     addTileResult: 'added' as AddTileResult,
   });
 
   const linkService: LinkService = {
-    async start({ statusText }) {
+    async start({ statusText, needsWakeLock }) {
       const isRunning = store.getState().statusText !== null;
       if (!isRunning && !lifecycle.isInForeground() && !permissions.isGranted('background')) {
         throw new Error('a foreground service cannot start from the background');
       }
-      store.setState({ statusText });
+      store.setState({ statusText, isWakeLockHeld: needsWakeLock });
     },
-    stop: async () => store.setState({ statusText: null }),
+    stop: async () => store.setState({ statusText: null, isWakeLockHeld: false }),
     isPaused: () => store.getState().isPaused,
     setPaused: (isPaused) => store.setState({ isPaused }),
     onPausedChange: (listener) =>

@@ -8,7 +8,7 @@ export const MAX_ALARM_VOLUME = 7;
 
 type RingNotification = Parameters<Ringer['start']>[0];
 
-export function createRingerStandIn({ environment, permissions }: StandInContext) {
+export function createRingerStandIn({ environment, permissions, doNotDisturb }: StandInContext) {
   /** The volume outlives the app's process; playback does not. */
   const volumeStore = createPersistentStore(environment.stateStorage, 'alarmVolume', {
     level: 4,
@@ -25,7 +25,9 @@ export function createRingerStandIn({ environment, permissions }: StandInContext
       const { level, isMuted } = volumeStore.getState();
       return { level: isMuted ? 0 : level, maxLevel: MAX_ALARM_VOLUME, isMuted };
     },
-    setVolume: async (level) => volumeStore.setState({ level }),
+    async setVolume(level) {
+      if (!volumeStore.getState().isMuted) volumeStore.setState({ level });
+    },
     start: async (notification) =>
       store.setState({
         isPlaying: true,
@@ -40,7 +42,10 @@ export function createRingerStandIn({ environment, permissions }: StandInContext
     store,
     volumeStore,
     /** Simulates a Do Not Disturb mode that blocks alarms. */
-    setMuted: (isMuted: boolean) => volumeStore.setState({ isMuted }),
+    setMuted(isMuted: boolean) {
+      volumeStore.setState({ isMuted });
+      doNotDisturb.setOn(isMuted);
+    },
     tapStop: () => stopRequested.emit(),
   };
 }

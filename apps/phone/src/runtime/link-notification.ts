@@ -5,6 +5,8 @@ import {
   type PhoneLink,
   type Unsubscribe,
 } from '@nearside/link';
+import { shallow } from 'zustand/vanilla/shallow';
+import type { LinkStatus } from '../platform/link-service';
 import type { PhoneServices } from '../platform/services';
 
 export function getStatusText(computers: PeerState[], isPaused: boolean): string {
@@ -19,25 +21,35 @@ export function getStatusText(computers: PeerState[], isPaused: boolean): string
 /** Keeps the foreground service running, with a current status, while any pairing exists. */
 export function syncLinkNotification(
   link: PhoneLink,
-  { linkService, lifecycle }: PhoneServices,
+  { linkService, lifecycle, network }: PhoneServices,
   logger: Logger,
 ): Unsubscribe {
   /** Null while the service is stopped, and undefined while its state is unknown. */
-  let shownText: string | null | undefined;
+  let shownStatus: LinkStatus | null | undefined;
+
+  function getStatus(computers: PeerState[]): LinkStatus {
+    const isPaused = linkService.isPaused();
+    // A session needs its heartbeats also while paused, so that the computer shows Paused.
+    const isConnected = computers.some((computer) => computer.route !== null);
+    const isReconnecting = !isPaused && network.getState().type !== 'none';
+    return {
+      statusText: getStatusText(computers, isPaused),
+      needsWakeLock: isConnected || isReconnecting,
+    };
+  }
 
   function update() {
     const computers = link.store.getState().peers.map((peer) => peer.store.getState());
-    const statusText =
-      computers.length > 0 ? getStatusText(computers, linkService.isPaused()) : null;
-    if (statusText === shownText) return;
-    shownText = statusText;
-    const change = statusText === null ? linkService.stop() : linkService.start({ statusText });
+    const status = computers.length > 0 ? getStatus(computers) : null;
+    if (shallow(status, shownStatus)) return;
+    shownStatus = status;
+    const change = status === null ? linkService.stop() : linkService.start(status);
     runInBackground(logger, 'linkService.update', change);
   }
 
   /** Android can refuse to start the service from the background, so each return tries again. */
   function restart() {
-    shownText = undefined;
+    shownStatus = undefined;
     update();
   }
 
@@ -45,6 +57,7 @@ export function syncLinkNotification(
   const subscriptions = [
     link.store.subscribe(update),
     linkService.onPausedChange(update),
+    network.onChange(update),
     lifecycle.onForegroundChange(restart),
   ];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());

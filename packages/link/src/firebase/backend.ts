@@ -10,6 +10,8 @@ import {
 } from '@nearside/protocol';
 import { MAX_REVOCATIONS_PER_CALL, proofSubjects } from '@nearside/protocol/features/backend';
 import { setLogLevel } from 'firebase/app';
+import { setLogLevel as setFirestoreLogLevel } from 'firebase/firestore';
+import { setLogLevel as setLiteLogLevel } from 'firebase/firestore/lite';
 import {
   PairingRevokedError,
   type Backend,
@@ -32,6 +34,9 @@ const CLAIM_RETRY_DELAY_MS = SECOND_MS;
 export function createFirebaseBackend(config: FirebaseConfig, services: BackendServices): Backend {
   // The SDK's own messages name rooms. Failures reach `services.logger` as codes.
   setLogLevel('silent');
+  // Metro gives Firestore a second copy of the logger package, which the call above does not reach.
+  setFirestoreLogLevel('silent');
+  setLiteLogLevel('silent');
 
   const clock = createServerClock(services.scheduler);
   const functions = createFunctionClient(config, clock, services.logger);

@@ -25,6 +25,12 @@ export async function createRingFeature(context: FeatureContext): Promise<RingCo
   // An active override means that the previous process ended during a ring.
   if (volumeOverride.isActive()) stopInBackground();
   context.onStop(context.services.ringer.onStopRequest(stopInBackground));
+  // A status change includes the end of a Do Not Disturb mode that prevented the restoration.
+  context.onStop(
+    context.services.statusMonitor.onChange(() =>
+      runInBackground(context.logger, 'ring.restoreVolume', controller.restoreVolumeIfIdle()),
+    ),
+  );
 
   context.onComputer(({ peer }) => {
     peer.runWhileAvailable('ring', () => startReporting(peer));

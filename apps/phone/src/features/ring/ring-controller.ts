@@ -20,6 +20,7 @@ export interface RingController {
   /** While the phone rings, this restarts the `RING_DURATION_MS` timeout. */
   start(requester: Peer): Promise<void>;
   stop(): Promise<void>;
+  restoreVolumeIfIdle(): Promise<void>;
 }
 
 export function createRingController(
@@ -59,5 +60,9 @@ export function createRingController(
     store,
     start: (requester) => enqueue(() => startRinging(requester)),
     stop: () => enqueue(stopRinging),
+    restoreVolumeIfIdle: () =>
+      enqueue(async () => {
+        if (store.getState().requester === null) await volumeOverride.restoreVolume();
+      }),
   };
 }

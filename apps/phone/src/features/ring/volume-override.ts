@@ -22,7 +22,8 @@ export async function loadVolumeOverride(context: FeatureContext) {
     },
     async restoreVolume() {
       const level = getSavedLevel();
-      if (level === null) return;
+      // Android ignores `setVolume` while the stream is muted, so the level stays saved.
+      if (level === null || (await ringer.getVolume()).isMuted) return;
       await ringer.setVolume(level);
       await savedVolume.update(() => ({ level: null }));
     },

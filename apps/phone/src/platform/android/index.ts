@@ -1,3 +1,4 @@
+import type { Logger } from '@nearside/link';
 import type { AppServices } from '../app-services';
 import { createAppLifecycle } from './app-lifecycle';
 import { createBackend } from './backend';
@@ -34,14 +35,14 @@ import { createBluetooth } from './bluetooth';
 import { createTelephony } from './telephony';
 
 /** Also runs in a headless start, so no factory may need an activity or a permission. */
-export function createAndroidServices(): AppServices {
+export function createAndroidServices(backendLogger: Logger): AppServices {
   return {
     scheduler: createScheduler(),
     database: createDatabase(),
     secrets: createSecretStore(),
     lan: createLanClient(),
     discovery: createDiscovery(),
-    backend: createBackend(),
+    backend: createBackend(backendLogger),
     network: createNetwork(),
     permissions: createPermissions(),
     device: createDevice(),
