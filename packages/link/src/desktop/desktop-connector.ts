@@ -24,6 +24,8 @@ export class DesktopConnector implements Connector {
   ) {
     this.relay = new RelayConnector(device, services, {
       onIdle: (connection) => this.scheduleAnnouncement(connection),
+      // The welcome is withdrawn, so a phone that missed it would wait until its hello expires.
+      onWelcomeTimeout: () => this.relay.announce(),
     });
   }
 

@@ -14,7 +14,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Link, LinkServices } from '../link-types';
 import type { Peer } from '../peer/types';
 import type { ActivePairing, RevokedPairing } from '../ports/storage';
-import { runInBackground } from '../tasks/run-in-background';
+import { logFailure, runInBackground } from '../tasks/run-in-background';
 import { PairedDevice, type Connector } from './paired-device';
 import { Revocations, type RevocationRoutes } from './revocations';
 
@@ -123,11 +123,12 @@ export class PairingRegistry<DeviceConnector extends Connector = Connector> {
   }
 
   private async stop(): Promise<void> {
+    const { logger } = this.options.services;
     this.revocations.stop();
     const entries = [...this.entries.values()];
     this.entries.clear();
     for (const { device, connector } of entries) {
-      const lastSave = device.save();
+      const lastSave = device.save().catch((error) => logFailure(logger, 'pairing.save', error));
       device.retire();
       connector.stop();
       await device.peer.dispose('stopped');

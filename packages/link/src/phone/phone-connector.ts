@@ -20,6 +20,9 @@ import { runInBackground } from '../tasks/run-in-background';
 /** How long the LAN is tried alone before the relay starts too. */
 export const LAN_HEAD_START_MS = SECOND_MS;
 
+/** A welcome that crossed the desktop's announcement arrives within this time. */
+const HELLO_REPEAT_DELAY_MS = 3 * SECOND_MS;
+
 /** Connects the phone to one computer: on the LAN whenever it can, and on the relay meanwhile. */
 export class PhoneConnector implements Connector {
   private readonly relay: RelayConnector;
@@ -29,6 +32,7 @@ export class PhoneConnector implements Connector {
   private dial: { controller: AbortController; finished: Promise<void> } | null = null;
   private isRelayNeeded = false;
   private cancelHeadStart: Unsubscribe | undefined;
+  private cancelHelloRepeat: Unsubscribe | undefined;
 
   constructor(
     private readonly device: PairedDevice,
@@ -46,6 +50,10 @@ export class PhoneConnector implements Connector {
       onAnnouncement: () => {
         if (!this.dial && !this.lan) this.lanLoop.run();
         runInBackground(services.logger, 'session.probe', device.peer.probeSession());
+        this.cancelHelloRepeat?.();
+        this.cancelHelloRepeat = services.scheduler.schedule(HELLO_REPEAT_DELAY_MS, () =>
+          this.relay.announce(),
+        );
       },
     });
     this.applyPolicy();
@@ -82,6 +90,7 @@ export class PhoneConnector implements Connector {
     if (revocation) lan?.sendRevocation(revocation);
     lan?.close();
     this.cancelHeadStart?.();
+    this.cancelHelloRepeat?.();
     this.isRelayNeeded = false;
     this.relay.stop();
   }

@@ -21,10 +21,15 @@ import { createEphemeralKeys, deriveSessionKeys, type EphemeralKeys } from './se
 
 export const HANDSHAKE_TIMEOUT_MS = 10 * SECOND_MS;
 
+/** Before its session, an honest socket carries at most one handshake step and a revocation. */
+const MAX_LAN_SIGNED_EVENT_COUNT = 2;
+
 export interface ConnectionListener {
   /** The phone's hello got a valid answer. */
   onWelcome?(): void;
   onAnnouncement?(): void;
+  /** The desktop's welcome got no answer. */
+  onWelcomeTimeout?(): void;
   onSessionStart?(): void;
   onSessionEnd?(reason: SessionEndReason): void;
 }
@@ -52,6 +57,7 @@ export class Connection {
   private helloKeys: EphemeralKeys | null = null;
   private answeredHelloKey: string | null = null;
   private sentHandshakeIds: string[] = [];
+  private signedEventCount = 0;
   private isClosed = false;
 
   constructor(private readonly options: ConnectionOptions) {}
@@ -111,6 +117,8 @@ export class Connection {
     const peerRole = getOtherRole(device.role);
     if (event.type === 'sealed') {
       if (!this.session?.receive(event)) this.candidate?.session.receive(event);
+    } else if (!this.admitSignedEvent()) {
+      this.abort();
     } else if (event.type === 'pair.revoked') {
       if (verifyRevocation(event, device.record, peerRole)) device.handleRevocation();
     } else {
@@ -121,6 +129,12 @@ export class Connection {
     }
   }
 
+  /** Anyone on the LAN can open a socket, and each signature costs milliseconds to check. */
+  private admitSignedEvent(): boolean {
+    if (this.session || this.options.channel.route !== 'lan') return true;
+    return ++this.signedEventCount <= MAX_LAN_SIGNED_EVENT_COUNT;
+  }
+
   private handleHandshake(handshake: Handshake): void {
     const { role, peer } = this.options.device;
     if (role === 'desktop') {
@@ -128,7 +142,10 @@ export class Connection {
       const helloKey = (this.answeredHelloKey = handshake.ephemeralKey);
       const keys = createEphemeralKeys();
       this.cancelHandshake();
-      this.createCandidate(keys, helloKey, () => this.cancelHandshake());
+      this.createCandidate(keys, helloKey, () => {
+        this.cancelHandshake();
+        this.options.onWelcomeTimeout?.();
+      });
       this.sendHandshake({ step: 'welcome', ephemeralKey: keys.publicKey, helloKey });
     } else if (handshake.step === 'announce') {
       this.options.onAnnouncement?.();

@@ -50,5 +50,7 @@ export interface FileStorage {
   /** Frees the private copy or access grant behind `uri`, if it has one. */
   releaseSource(uri: string): Promise<void>;
   /** A null `outputDirectory` selects the device's default. */
-  getStagingArea(jobId: string, outputDirectory: string | null): StagingArea;
+  getStagingArea(areaId: string, outputDirectory: string | null): StagingArea;
+  /** Lists the areas that exist for the default output directory. */
+  listStagingAreaIds(): Promise<string[]>;
 }

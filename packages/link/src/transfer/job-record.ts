@@ -28,6 +28,8 @@ export const jobRecordSchema = z.object({
   objectKey: z.string().nullable().default(null),
   transferredBytes: z.number().default(0),
   isDrag: z.boolean().default(false),
+  /** True once the peer has certainly heard that the job ended without success. */
+  isFailureDelivered: z.boolean().default(false),
 
   // The sender's fields. `sources` is empty once the job is done.
   areSourcesReleased: z.boolean().default(false),

@@ -1,4 +1,4 @@
-import { LinkError, parseErrorCode, type ErrorCode } from '@nearside/protocol';
+import { LinkError, type ErrorCode } from '@nearside/protocol';
 import {
   endEvent,
   readyEvent,
@@ -7,7 +7,7 @@ import {
 } from '@nearside/protocol/features/transfer';
 import pLimit from 'p-limit';
 import { v4 as createUuid } from 'uuid';
-import { runInBackground } from '../tasks/run-in-background';
+import { logFailure, runInBackground } from '../tasks/run-in-background';
 import type { Peer } from '../peer/types';
 import { MAX_CHUNKS_IN_FLIGHT } from './chunks';
 import type { ContentExchange } from './content-types';
@@ -17,8 +17,10 @@ import { canRetryJob, isFinalStatus, type JobRecord } from './job-record';
 import { createJobTable } from './job-table';
 import { watchJobTimeouts } from './job-timeouts';
 import type { KindHandlers, TransferJobs } from './job-types';
+import { exchangeOutcomes } from './outcome-exchange';
 import { createReceiver } from './receiver';
 import { assertFileCount, createSender } from './sender';
+import { removeOrphanedAreas } from './staged-jobs';
 import type { TransferServices } from './types';
 
 const FEATURE_REFUSALS: (ErrorCode | null)[] = ['feature_disabled', 'permission_needed'];
@@ -66,16 +68,20 @@ export function createJobs(
   const receiver = createReceiver(context);
   const stopTimeouts = watchJobTimeouts(context, () => lastChunkTime);
   const history = createJobHistory(context);
-  const loading = table.load().then(() => history.prune());
+  const loading = table.load().then(async () => {
+    history.prune();
+    await removeOrphanedAreas(context).catch((error) =>
+      logFailure(logger, 'transfer.sweep', error),
+    );
+  });
   runInBackground(logger, 'transfer.load', loading);
 
   const getRunner = (record: JobRecord): JobRunner => (record.isOutgoing ? sender : receiver);
   const listActiveRecords = () => table.list().filter(({ status }) => !isFinalStatus(status));
 
   function finishJob(record: JobRecord, outcome: Pick<JobRecord, 'status' | 'error'>) {
-    if (isFinalStatus(record.status)) return;
     logger.log('transfer.end', { status: outcome.status, error: outcome.error ?? 'none' });
-    Object.assign(record, outcome);
+    Object.assign(record, outcome, { isFailureDelivered: false });
     const cleanUp = getRunner(record)
       .cleanUp(record)
       .finally(() => cleanUps.delete(cleanUp));
@@ -132,14 +138,7 @@ export function createJobs(
     else sender.resume(record);
   });
 
-  peer.subscribe(endEvent, async ({ id, revision, status, error }) => {
-    await loading;
-    const record = table.get(id);
-    // Only the receiver knows that a job is done.
-    if (!record || revision < record.revision || (status === 'done' && !record.isOutgoing)) return;
-    if (!isFinalStatus(record.status)) record.revision = revision;
-    finishJob(record, { status, error: error === null ? null : parseErrorCode(error) });
-  });
+  exchangeOutcomes(context, loading, finishJob);
 
   peer.onDispose(async (reason) => {
     await loading;

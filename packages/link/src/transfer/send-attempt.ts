@@ -34,8 +34,9 @@ function createRelayUpload(
     const refusal = context.getRelayRefusal();
     if (refusal) throw new LinkError(refusal);
     const key = getObjectKey(stream.id, offset);
-    await objectStore.put(key, await stream.seal('chunk', offset, bytes));
     try {
+      // A write that rejects can have committed.
+      await objectStore.put(key, await stream.seal('chunk', offset, bytes));
       await context.peer.request(
         chunkRequest,
         { streamId: stream.id, offset },

@@ -128,9 +128,9 @@ export function createSender(context: JobContext): Sender {
         throw new LinkError('invalid_request', `job ${id} is not an outgoing ${kind.name}`);
       }
       const isWithdrawn = record.status === 'cancelled' && reference === null;
-      if (isWithdrawn || record.status === 'done')
-        throw new LinkError('not_found', `job ${id} is ${record.status}`);
-      if (revision > record.revision) return restart(kind, record, revision);
+      if (isWithdrawn) throw new LinkError('not_found', `job ${id} is cancelled`);
+      if (revision > record.revision && record.status !== 'done')
+        return restart(kind, record, revision);
       if (isFinalStatus(record.status)) context.reportOutcome(record);
     },
 

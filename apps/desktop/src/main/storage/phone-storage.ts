@@ -5,6 +5,7 @@ import type { Logger, Peer, SecretStore } from '@nearside/link';
 import type { Phone } from '../context';
 import { openDocument, type ClosableDocument, type Codec } from './document';
 import { PRIVATE_DIRECTORY_MODE } from './files';
+import { removeTemporaryFiles } from './temporary-files';
 
 const STORAGE_KEY_REF = 'storage-key';
 const ALGORITHM = 'aes-256-gcm';
@@ -15,7 +16,7 @@ const TAG_BYTES = 16;
 /** The encrypted documents of every phone, in one directory for each pairing. */
 export interface PhoneStorage {
   createDocumentOpener(peer: Peer): Phone['openDocument'];
-  /** Completes deletions that a crash interrupted. */
+  /** Completes deletions, and discards writes, that a crash interrupted. */
   removeAllExcept(pairingIds: string[]): Promise<void>;
   /** Waits for pending writes. */
   close(): Promise<void>;
@@ -84,7 +85,13 @@ export async function openPhoneStorage(
     },
     async removeAllExcept(pairingIds) {
       const storedIds = await readdir(rootDirectory);
-      await Promise.all(storedIds.filter((id) => !pairingIds.includes(id)).map(removeDirectory));
+      await Promise.all(
+        storedIds.map((id) =>
+          pairingIds.includes(id)
+            ? removeTemporaryFiles(join(rootDirectory, id))
+            : removeDirectory(id),
+        ),
+      );
     },
     async close() {
       await Promise.all(

@@ -10,6 +10,7 @@ import {
 import type { FeatureContext } from '../../runtime/context';
 import type { ContactsFeature } from '../contacts';
 import { coalesceCalls } from '../coalesce-calls';
+import { repairActivity, showInActivity } from './send-activity';
 import { createSendRecords, type SendRecord, toSendReport } from './send-records';
 import { getSendOutcome, type SendOutcome, validateText } from './send-rules';
 import type { PreparedText } from './text-preparer';
@@ -44,36 +45,34 @@ interface SendQueueOptions {
 
 /** Sends one computer's texts in order. Each id reaches the radio at most once. */
 export function createSendQueue({ context, peer, contacts, prepareText }: SendQueueOptions) {
-  const { services, activity, permissions, logger } = context;
+  const { services, permissions, logger } = context;
   const { scheduler } = services;
   const records = createSendRecords(services.database, peer.pairingId);
   const queuedTexts = new Set<QueuedText>();
+  /** A full disk delays an outcome, but does not lose it. */
+  const unsavedOutcomes = new Map<SendRecord, SendOutcome>();
   const enqueueRequest = createSerialQueue();
   const enqueuePass = createSerialQueue();
   const poll = coalesceCalls(scheduler, SERVICE_POLL_INTERVAL_MS, startPass);
   let isDisposed = false;
 
   async function saveRecord(record: SendRecord) {
-    if (isDisposed) return;
-    const { id, title, status, error, createdAt } = record;
-    await records.save(record);
-    await activity.save({
-      id,
-      pairingId: peer.pairingId,
-      kind: 'text',
-      direction: 'toPhone',
-      title,
-      status,
-      error: error ?? undefined,
-      createdAt,
-    });
+    if (!isDisposed) await records.save(record);
+    if (!isDisposed) showInActivity(context, peer.pairingId, record);
   }
 
+  /** Changes and reports nothing unless the change is stored. */
   async function updateRecord(record: SendRecord, change: SendOutcome & Partial<SendRecord>) {
-    const next = Object.assign(record, { text: null }, change, { revision: record.revision + 1 });
-    const report = toSendReport(next);
-    await saveRecord({ ...next });
-    peer.send(sendReported, report);
+    const next = { ...record, text: null, ...change, revision: record.revision + 1 };
+    await saveRecord(next);
+    peer.send(sendReported, toSendReport(Object.assign(record, next)));
+  }
+
+  async function saveOutcomes() {
+    for (const [record, outcome] of unsavedOutcomes) {
+      await updateRecord(record, outcome);
+      if (unsavedOutcomes.get(record) === outcome) unsavedOutcomes.delete(record);
+    }
   }
 
   function getRefusal(): ErrorCode | null {
@@ -87,7 +86,9 @@ export function createSendQueue({ context, peer, contacts, prepareText }: SendQu
     return new Promise((resolve) => {
       function finish(outcome: SendOutcome) {
         cancelTimeout();
-        runInBackground(logger, 'messages.record', updateRecord(record, outcome).finally(resolve));
+        unsavedOutcomes.set(record, outcome);
+        startPass();
+        resolve();
       }
       const cancelTimeout = scheduler.schedule(RADIO_TIMEOUT_MS, () =>
         finish({ status: 'unconfirmed', error: null }),
@@ -112,6 +113,11 @@ export function createSendQueue({ context, peer, contacts, prepareText }: SendQu
     }
   }
 
+  async function failText(queued: QueuedText, error: ErrorCode) {
+    await updateRecord(queued.record, { status: 'failed', error });
+    queuedTexts.delete(queued);
+  }
+
   async function attemptText(queued: QueuedText) {
     const { record, text } = queued;
     const readiness = await checkReadiness(queued);
@@ -125,17 +131,17 @@ export function createSendQueue({ context, peer, contacts, prepareText }: SendQu
       return;
     }
 
-    queuedTexts.delete(queued);
-    if (isExpired) return updateRecord(record, { status: 'failed', error: 'text_expired' });
-    if (typeof readiness === 'string')
-      return updateRecord(record, { status: 'failed', error: readiness });
+    if (isExpired) return failText(queued, 'text_expired');
+    if (typeof readiness === 'string') return failText(queued, readiness);
     // Stored before the effect: after a crash from here on, the text is unconfirmed and never resent.
     await updateRecord(record, {
       status: 'sending',
       error: null,
       startedAt: scheduler.getWallTime(),
     });
+    queuedTexts.delete(queued);
     if (!isDisposed) await transmitText(record, readiness);
+    await saveOutcomes();
   }
 
   /** A waiting text holds back later ones of its conversation, which would otherwise overtake it. */
@@ -151,9 +157,10 @@ export function createSendQueue({ context, peer, contacts, prepareText }: SendQu
   function startPass() {
     const pass = enqueuePass(async () => {
       try {
+        await saveOutcomes();
         await attemptQueuedTexts();
       } finally {
-        if (queuedTexts.size > 0) poll.trigger();
+        if (!isDisposed && queuedTexts.size + unsavedOutcomes.size > 0) poll.trigger();
       }
     });
     runInBackground(logger, 'messages.send', pass);
@@ -166,9 +173,10 @@ export function createSendQueue({ context, peer, contacts, prepareText }: SendQu
           scheduler.getMonotonicTime() + getRemainingSendTime(record, scheduler.getWallTime());
         queuedTexts.add({ record, text: record.text, deadline });
       } else {
-        await updateRecord(record, { status: 'unconfirmed', error: null });
+        unsavedOutcomes.set(record, { status: 'unconfirmed', error: null });
       }
     }
+    await repairActivity(context, peer.pairingId, records);
     startPass();
   }
 

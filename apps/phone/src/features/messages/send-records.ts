@@ -23,6 +23,8 @@ export interface SendRecord extends SendReport {
   expiresAt: number;
 }
 
+export type SendRecords = ReturnType<typeof createSendRecords>;
+
 export function createSendRecords(database: Database, pairingId: string) {
   async function selectRecords(condition: string, params: string[]): Promise<SendRecord[]> {
     const rows = await database.getAll<{ json: string }>(

@@ -1,4 +1,4 @@
-import { createSerialQueue, type Logger, type Peer, runInBackground } from '@nearside/link';
+import { createRetryLoop, logFailure, type Peer, runInBackground } from '@nearside/link';
 import { type ErrorCode, getErrorCode } from '@nearside/protocol';
 import {
   getSendReports,
@@ -7,6 +7,7 @@ import {
   sendReported,
   sendText,
 } from '@nearside/protocol/features/messages';
+import type { DesktopContext } from '../../context';
 import type { OutboxEntries } from './outbox-entries';
 import { applyReport, isQueuedLocally, markUnconfirmed, type OutboxEntry } from './outbox-entry';
 
@@ -17,6 +18,12 @@ const CONNECTION_ERRORS: ErrorCode[] = [
   'outcome_unknown',
   'cancelled',
 ];
+
+interface Session {
+  signal: AbortSignal;
+  /** True while a report from the phone may have been missed. */
+  needsReconciling: boolean;
+}
 
 /** Resolves a text that the phone says it never received, after the link's `error`, if any. */
 function resolveUnreceived(entry: OutboxEntry, error: ErrorCode | null): OutboxEntry {
@@ -31,88 +38,96 @@ function resolveUnreceived(entry: OutboxEntry, error: ErrorCode | null): OutboxE
   };
 }
 
+function isAwaitingPhone({ isTransmitted, status }: OutboxEntry): boolean {
+  return isTransmitted && status !== 'sent' && status !== 'failed';
+}
+
 /**
  * Hands queued texts to the phone in order, and asks it about each one whose outcome is unknown.
- * Returns the function to call after adding an entry.
+ * A step that fails is retried with backoff. Returns the function to call after adding an entry.
  */
 export function startOutboxDelivery(
   peer: Peer,
   entries: OutboxEntries,
-  logger: Logger,
+  { scheduler, logger }: Pick<DesktopContext, 'scheduler' | 'logger'>,
 ): () => void {
-  const enqueue = createSerialQueue();
-  let sessionSignal = AbortSignal.abort();
+  let currentSession: Session | null = null;
 
-  const saveReport = (report: SendReport) =>
-    entries.update(report.id, (entry) => applyReport(entry, report));
+  async function saveReport(report: SendReport) {
+    await entries.update(report.id, (entry) => applyReport(entry, report));
+  }
 
-  async function reconcile(ids: string[], error: ErrorCode | null, signal: AbortSignal) {
+  async function reconcile(ids: string[], error: ErrorCode | null, { signal }: Session) {
     const { reports } = await peer.request(getSendReports, { ids }, { signal });
     for (const id of ids) {
       const report = reports.find((candidate) => candidate.id === id);
       await (report
         ? saveReport(report)
-        : entries.update(id, (entry) => resolveUnreceived(entry, error)));
+        : entries.commit(id, (entry) => resolveUnreceived(entry, error)));
     }
   }
 
-  async function transmitEntry(
-    { id, to, body, simId, pictures }: OutboxEntry,
-    signal: AbortSignal,
-  ) {
-    if (entries.getRemainingTime(id) <= 0) return entries.expire(id);
+  async function transmitEntry({ id, to, body, simId, pictures }: OutboxEntry, session: Session) {
+    const { signal } = session;
+    // Stored before the request: after a crash from here on, the phone is asked first.
+    const isCommitted = await entries.commit(id, (entry) =>
+      isQueuedLocally(entry) && entries.getRemainingTime(id) > 0 && !signal.aborted
+        ? { ...entry, status: 'sending', isTransmitted: true }
+        : entry,
+    );
+    if (!isCommitted) return;
     try {
-      // Stored before the request: after a crash from here on, the phone is asked first.
-      await entries.update(id, (entry) => ({ ...entry, status: 'sending', isTransmitted: true }));
       const text = { id, to, body, simId, pictureCount: pictures.length };
-      await saveReport(
-        await peer.request(sendText, text, { timeoutMs: entries.getRemainingTime(id), signal }),
-      );
+      const timeoutMs = entries.getRemainingTime(id);
+      await saveReport(await peer.request(sendText, text, { timeoutMs, signal }));
     } catch (error) {
       // Even a refusal can concern a repeat of a request that ran in an earlier session.
-      await reconcile([id], getErrorCode(error), signal).catch(() =>
-        entries.update(id, markUnconfirmed),
-      );
+      await reconcile([id], getErrorCode(error), session).catch(async (reconcileError: unknown) => {
+        session.needsReconciling = true;
+        await entries.update(id, markUnconfirmed);
+        throw reconcileError;
+      });
+      // The text may be queued again, and later ones must not overtake it.
+      if (CONNECTION_ERRORS.includes(getErrorCode(error))) throw error;
     }
   }
 
-  async function reconcileUnconfirmed(signal: AbortSignal) {
-    const ids = entries
-      .list()
-      .filter(({ status }) => status === 'unconfirmed')
-      .map(({ id }) => id);
-    for (let start = 0; start < ids.length; start += MAX_STATUS_QUERY_COUNT) {
-      await reconcile(ids.slice(start, start + MAX_STATUS_QUERY_COUNT), null, signal);
+  async function deliverEntries(session: Session) {
+    if (session.needsReconciling) {
+      const ids = entries
+        .list()
+        .filter(isAwaitingPhone)
+        .map(({ id }) => id);
+      for (let start = 0; start < ids.length; start += MAX_STATUS_QUERY_COUNT) {
+        await reconcile(ids.slice(start, start + MAX_STATUS_QUERY_COUNT), null, session);
+      }
+      session.needsReconciling = false;
     }
+    for (const entry of entries.list().filter(isQueuedLocally)) await transmitEntry(entry, session);
   }
 
-  async function transmitQueued(signal: AbortSignal) {
-    for (const { id } of entries.list()) {
-      const entry = entries.find(id);
-      if (entry && isQueuedLocally(entry) && !signal.aborted) await transmitEntry(entry, signal);
+  const loop = createRetryLoop(scheduler, async () => {
+    try {
+      if (currentSession) await deliverEntries(currentSession);
+    } catch (error) {
+      logFailure(logger, 'outbox.deliver', error);
+      throw error;
     }
-  }
-
-  function runInSession(task: (signal: AbortSignal) => Promise<void>) {
-    const signal = sessionSignal;
-    runInBackground(
-      logger,
-      'outbox.deliver',
-      enqueue(() => task(signal)),
-    );
-  }
+  });
 
   peer.subscribe(sendReported, saveReport);
+  peer.onDispose(loop.stop);
   peer.runWhileAvailable(null, () => {
     const controller = new AbortController();
-    sessionSignal = controller.signal;
-    runInSession(reconcileUnconfirmed);
-    runInSession(transmitQueued);
+    currentSession = { signal: controller.signal, needsReconciling: true };
+    loop.run();
     return () => {
+      currentSession = null;
       controller.abort();
       for (const { id } of entries.list())
         runInBackground(logger, 'outbox.save', entries.update(id, markUnconfirmed));
     };
   });
-  return () => runInSession(transmitQueued);
+
+  return loop.run;
 }

@@ -1,4 +1,4 @@
-import { parseErrorCode } from '@nearside/protocol';
+import { LinkError, parseErrorCode } from '@nearside/protocol';
 import { type SendReport, sendStatusSchema } from '@nearside/protocol/features/messages';
 import { z } from 'zod';
 
@@ -30,6 +30,18 @@ export function isInProgress({ status }: OutboxEntry): boolean {
 /** True while the text waits on this computer. */
 export function isQueuedLocally(entry: OutboxEntry): boolean {
   return entry.status === 'queued' && !entry.isTransmitted;
+}
+
+export function assertResendable(entry: OutboxEntry): void {
+  if (isInProgress(entry) || entry.status === 'sent') {
+    throw new LinkError('unavailable', `entry ${entry.id} is ${entry.status}`);
+  }
+}
+
+export function assertDiscardable(entry: OutboxEntry): void {
+  if (isInProgress(entry) && !isQueuedLocally(entry)) {
+    throw new LinkError('unavailable', `entry ${entry.id} is already on the phone`);
+  }
 }
 
 /** Without a session, whatever the phone was still working on has an unknown outcome. */

@@ -10,7 +10,7 @@ import { parsePhoneNumber } from '@nearside/protocol/features/phone-number';
 import type { DesktopContext, Phone } from '../../context';
 import { startOutboxDelivery } from './outbox-delivery';
 import { openOutboxEntries } from './outbox-entries';
-import { isInProgress, isQueuedLocally, type NewText, type OutboxEntry } from './outbox-entry';
+import type { NewText, OutboxEntry } from './outbox-entry';
 
 export type Outbox = ReturnType<typeof createOutbox>;
 
@@ -18,7 +18,7 @@ export type Outbox = ReturnType<typeof createOutbox>;
 export function createOutbox(phone: Phone, { scheduler, logger }: DesktopContext) {
   const { peer } = phone;
   const entries = openOutboxEntries(phone, scheduler, logger);
-  const deliverQueued = startOutboxDelivery(peer, entries, logger);
+  const deliverQueued = startOutboxDelivery(peer, entries, { scheduler, logger });
 
   function parseRecipient(text: string): string {
     const number = parsePhoneNumber(text, peer.store.getState().profile?.region ?? null);
@@ -26,7 +26,10 @@ export function createOutbox(phone: Phone, { scheduler, logger }: DesktopContext
     return number;
   }
 
-  async function addText({ to, body, simId, pictures }: NewText): Promise<OutboxEntry> {
+  async function addText(
+    { to, body, simId, pictures }: NewText,
+    replacedId?: string,
+  ): Promise<OutboxEntry> {
     if (body.length > MAX_WIRE_BODY_LENGTH) throw new LinkError('text_too_long');
     if (body.trim() === '' && pictures.length === 0) throw new LinkError('text_empty');
     const createdAt = scheduler.getWallTime();
@@ -44,7 +47,7 @@ export function createOutbox(phone: Phone, { scheduler, logger }: DesktopContext
       revision: null,
       startedAt: null,
     };
-    await entries.add(entry);
+    await entries.add(entry, replacedId);
     deliverQueued();
     return entry;
   }
@@ -66,20 +69,9 @@ export function createOutbox(phone: Phone, { scheduler, logger }: DesktopContext
 
     /** Replaces a failed or unconfirmed text with a new one, which has its own id and deadline. */
     async resend(id: string): Promise<void> {
-      const entry = entries.get(id);
-      if (isInProgress(entry) || entry.status === 'sent') {
-        throw new LinkError('unavailable', `entry ${id} is ${entry.status}`);
-      }
-      await Promise.all([entries.remove(id), addText(entry)]);
+      await addText(entries.get(id), id);
     },
 
-    /** Cancels a text that waits on this computer, or forgets one that is no longer in progress. */
-    async discard(id: string): Promise<void> {
-      const entry = entries.get(id);
-      if (isInProgress(entry) && !isQueuedLocally(entry)) {
-        throw new LinkError('unavailable', `entry ${id} is already on the phone`);
-      }
-      await entries.remove(id);
-    },
+    discard: entries.discard,
   };
 }
