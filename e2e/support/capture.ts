@@ -32,3 +32,11 @@ export async function capturePhone(page: Page, name: string): Promise<void> {
   await capture(page, `phone/${name}-large-text`, 'light');
   await setTextScale(page, 100);
 }
+
+/** Captures the smallest supported window as `<name>-narrow`, and then the default one. */
+export async function captureDesktopSizes(page: Page, name: string): Promise<void> {
+  await page.setViewportSize({ width: 900, height: 600 });
+  await captureDesktop(page, `${name}-narrow`);
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await captureDesktop(page, name);
+}
