@@ -15,7 +15,7 @@ export interface DisplayWindow {
   /** True for Nearside's own windows. */
   isOwn: boolean;
   isFocused: boolean;
-  /** True when the window is focused and holds the positive button of a dialog. */
+  /** True when a focused or application window holds a dialog's positive button or a credential prompt. */
   hasConfirmButton: boolean;
   bounds: Rect;
 }

@@ -11,6 +11,7 @@ const APP_WINDOW: DisplayWindow = {
   hasConfirmButton: false,
   bounds: { x: 0, y: 0, ...SIZE },
 };
+const DIALOG_BOUNDS = { x: 60, y: 900, width: 960, height: 600 };
 
 function createState(...windows: Partial<DisplayWindow>[]): DisplayState {
   return {
@@ -26,7 +27,17 @@ describe('getInputRefusal', () => {
     ['a dialog of an ordinary app', { hasConfirmButton: true }],
     ['the notification shade', { packageName: 'com.android.systemui', type: 'system' }],
     ['a page of the Settings app', { packageName: 'com.android.settings' }],
-    ['an unfocused window without content', { packageName: null, isFocused: false }],
+    ['an overlay without content', { packageName: null, type: 'system', isFocused: false }],
+    [
+      'the navigation bar',
+      {
+        packageName: 'com.android.systemui',
+        type: 'system',
+        isFocused: false,
+        bounds: DIALOG_BOUNDS,
+      },
+    ],
+    ['autofill suggestions', { packageName: 'android', isFocused: false, bounds: DIALOG_BOUNDS }],
   ])('accepts input on %s', (_name, window) => {
     expect(getInputRefusal(createState(window))).toBeNull();
   });
@@ -41,7 +52,17 @@ describe('getInputRefusal', () => {
       { packageName: 'com.android.systemui', type: 'system', hasConfirmButton: true },
     ],
     ['a Settings dialog', { packageName: 'com.android.settings', hasConfirmButton: true }],
-    ['a focused window without content', { packageName: null }],
+    [
+      'a Settings dialog with hidden buttons',
+      { packageName: 'com.android.settings', bounds: DIALOG_BOUNDS },
+    ],
+    [
+      'a Settings dialog in the unfocused half of a split screen',
+      { packageName: 'com.android.settings', isFocused: false, bounds: DIALOG_BOUNDS },
+    ],
+    ['a manufacturer’s permission prompt', { packageName: 'com.oplus.securitypermission' }],
+    ['a focused window without content', { packageName: null, type: 'system' }],
+    ['an unfocused app without content', { packageName: null, isFocused: false }],
   ])('refuses input on %s', (_name, window) => {
     expect(getInputRefusal(createState(window))).toBe('screen_protected');
   });

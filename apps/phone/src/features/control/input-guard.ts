@@ -3,26 +3,56 @@ import type { DisplayState, DisplayWindow } from '../../platform/accessibility';
 export type InputRefusal = 'permission_needed' | 'phone_locked' | 'screen_protected';
 
 /** Packages whose every window grants access. Manufacturers ship them under their own prefix. */
-const CONSENT_PACKAGE_PATTERN =
-  /\.(permissioncontroller|packageinstaller|vpndialogs|companiondevicemanager)$|^com\.lbe\.security\.miui$/;
+const CONSENT_PACKAGE_SUFFIXES = [
+  '.certinstaller',
+  '.companiondevicemanager',
+  '.credentialmanager',
+  '.healthconnect.controller',
+  '.keychain',
+  '.lbe.security.miui',
+  '.managedprovisioning',
+  '.miui.securitycenter',
+  '.packageinstaller',
+  '.permissioncontroller',
+  '.permissionmanager',
+  '.safecenter',
+  '.securitypermission',
+  '.systemmanager',
+  '.vpndialogs',
+];
+const FRAMEWORK_PACKAGE = 'android';
 const SYSTEM_UI_PACKAGE = 'com.android.systemui';
 /** Packages that show consent dialogs among their ordinary windows. */
-const SYSTEM_PACKAGES = ['android', SYSTEM_UI_PACKAGE, 'com.android.settings'];
+const SYSTEM_PACKAGES = [
+  FRAMEWORK_PACKAGE,
+  SYSTEM_UI_PACKAGE,
+  'com.android.phone',
+  'com.android.providers.media.module',
+  'com.android.settings',
+  'com.google.android.gms',
+  'com.google.android.providers.media.module',
+  'com.samsung.accessibility',
+];
 
-function isProtectedWindow({
-  type,
-  packageName,
-  isOwn,
-  isFocused,
-  hasConfirmButton,
-}: DisplayWindow): boolean {
-  // A focused window that hides its content from the service could be any dialog.
-  if (packageName === null) return isFocused;
+/**
+ * From Android 14 a dialog can hide its buttons from the service, so its position also counts: a page
+ * starts at the top of the display. The framework's unfocused popups are autofill suggestions.
+ */
+function isDialog({ packageName, isFocused, hasConfirmButton, bounds }: DisplayWindow): boolean {
+  return hasConfirmButton || (bounds.y > 0 && (isFocused || packageName !== FRAMEWORK_PACKAGE));
+}
+
+function isProtectedWindow(window: DisplayWindow): boolean {
+  const { type, packageName, isOwn, isFocused } = window;
+  if (isOwn) return true;
+  // System bars and overlays. The unfocused half of a split screen is an application window.
+  if (type !== 'application' && !isFocused) return false;
+  // A window that hides its content from the service could be any dialog.
+  if (packageName === null) return true;
   return (
-    isOwn ||
-    CONSENT_PACKAGE_PATTERN.test(packageName) ||
+    CONSENT_PACKAGE_SUFFIXES.some((suffix) => packageName.endsWith(suffix)) ||
     (packageName === SYSTEM_UI_PACKAGE && type === 'application') ||
-    (hasConfirmButton && SYSTEM_PACKAGES.includes(packageName))
+    (SYSTEM_PACKAGES.includes(packageName) && isDialog(window))
   );
 }
 
