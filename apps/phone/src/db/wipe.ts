@@ -1,7 +1,7 @@
 import type { Database } from '../platform/database';
 
 /**
- * `pairings` then holds only signed revocations, which the link still has to deliver, and each
+ * `pairings` keeps the signed revocations, which the link still has to deliver, and each
  * stored value is reset by its owner.
  */
 const KEPT_TABLES = ['schema_versions', 'pairings', 'stored_values'];
@@ -14,5 +14,7 @@ export async function wipeTables(database: Database): Promise<void> {
   for (const { name } of tables) {
     if (!KEPT_TABLES.includes(name)) await database.run(`DELETE FROM "${name}"`);
   }
+  // A pairing whose key is missing never became a peer, so nothing has revoked it.
+  await database.run("DELETE FROM pairings WHERE state <> 'revoked'");
   await database.execute('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)');
 }

@@ -61,6 +61,8 @@ export interface Activity {
   setActionHandler(kind: ActivityKind, handler: ActionHandler): void;
   runAction(entry: ActivityEntry, action: ActivityAction): Promise<void>;
   removePairing(pairingId: string): Promise<void>;
+  /** Empties `store`, for a wipe of the database. */
+  clear(): void;
 }
 
 export async function loadActivity(database: Database): Promise<Activity> {
@@ -111,5 +113,6 @@ export async function loadActivity(database: Database): Promise<Activity> {
       }));
       await database.run('DELETE FROM activity WHERE pairing_id = ?', [pairingId]);
     },
+    clear: () => store.setState({ entries: [] }),
   };
 }

@@ -1,6 +1,7 @@
 import {
   createPhoneLink,
   createRetryLoop,
+  logFailure,
   runInBackground,
   type Unsubscribe,
 } from '@nearside/link';
@@ -17,8 +18,9 @@ import {
   pendingDeletionsSchema,
 } from './backend-deletion';
 import type { Computer, FeatureContext } from './context';
+import { loadDataDeletion } from './data-deletion';
 import { createFeatureToggles, toggleChoicesSchema } from './feature-toggles';
-import { createFeedbackOutbox, feedbackStateSchema } from './feedback';
+import { createFeedbackOutbox, feedbackDraftSchema, feedbackStateSchema } from './feedback';
 import { syncLinkNotification } from './link-notification';
 import { createLog } from './log';
 import { createPermissionMonitor } from './permission-monitor';
@@ -33,7 +35,7 @@ export type PhoneRuntime = Awaited<ReturnType<typeof startPhoneRuntime>>;
 export async function startPhoneRuntime(services: PhoneServices) {
   const { database, scheduler, backend, linkService, lifecycle, network } = services;
   const log = createLog(scheduler);
-  const storage = await openUserStorage(database);
+  const storage = await openUserStorage(database, log);
   const settings = await storage.loadValue('settings', settingsSchema);
   const toggles = createFeatureToggles(await storage.loadValue('toggles', toggleChoicesSchema));
   const permissions = await createPermissionMonitor(services.permissions);
@@ -46,6 +48,7 @@ export async function startPhoneRuntime(services: PhoneServices) {
   const modelRefresh = createRetryLoop(scheduler, supportedModels.refresh);
   const feedbackState = await storage.loadValue('feedback', feedbackStateSchema);
   const feedback = createFeedbackOutbox(feedbackState, backend, () => backendUploads.run());
+  const feedbackDraft = await storage.loadValue('feedbackDraft', feedbackDraftSchema);
   const pendingDeletions = await loadStoredValue(
     database,
     PENDING_DELETIONS_KEY,
@@ -70,6 +73,20 @@ export async function startPhoneRuntime(services: PhoneServices) {
       supportedModels,
     }),
   });
+
+  const dataDeletion = await loadDataDeletion({
+    database,
+    link,
+    storage,
+    backendDeletion,
+    getFeedbackKey: () => feedbackState.store.getState().feedbackKey,
+    onDeleted() {
+      linkService.setPaused(false);
+      log.clear();
+      backendUploads.run();
+    },
+  });
+  storage.onWipe(activity.clear);
 
   const computerListeners: ((computer: Computer) => void)[] = [];
   const stopListeners: Unsubscribe[] = [modelRefresh.stop, backendUploads.stop];
@@ -129,6 +146,9 @@ export async function startPhoneRuntime(services: PhoneServices) {
     }),
   );
   await link.start();
+  if (dataDeletion.isInProgress()) {
+    await dataDeletion.deleteData().catch((error) => logFailure(log, 'deletion.resume', error));
+  }
   syncWithBackend();
 
   return {
@@ -141,23 +161,13 @@ export async function startPhoneRuntime(services: PhoneServices) {
     supportedModels,
     activity,
     feedback,
+    feedbackDraft,
     backendDeletion,
     features,
     pause: { store: pauseStore, setPaused: (isPaused: boolean) => linkService.setPaused(isPaused) },
 
     /** Wipes the phone at once. The backend's part is retried until it succeeds. */
-    async deleteMyData(): Promise<void> {
-      link.pairing.reset();
-      for (const peer of link.store.getState().peers) await link.unpair(peer.pairingId);
-      await backendDeletion.add({
-        revocations: link.listRevocations(),
-        feedbackKey: feedbackState.store.getState().feedbackKey,
-      });
-      await storage.wipe();
-      linkService.setPaused(false);
-      log.clear();
-      backendUploads.run();
-    },
+    deleteMyData: dataDeletion.deleteData,
 
     async stop(): Promise<void> {
       stopListeners.forEach((listener) => listener());

@@ -22,6 +22,9 @@ export const feedbackStateSchema = z.object({
 });
 export type FeedbackState = z.infer<typeof feedbackStateSchema>;
 
+/** The text that the user has typed and not yet submitted. */
+export const feedbackDraftSchema = z.object({ body: z.string().default('') });
+
 export interface FeedbackOutbox {
   /**
    * Stores the feedback, then tries to send it. `logs` is the text that the user previewed, or

@@ -9,7 +9,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { LinkStatus } from '../platform/link-service';
 import type { PhoneServices } from '../platform/services';
 
-export function getStatusText(computers: PeerState[], isPaused: boolean): string {
+function getStatusText(computers: PeerState[], isPaused: boolean): string {
   if (isPaused) return 'Paused';
   const [first, ...others] = computers.filter((computer) => computer.route !== null);
   if (!first) return 'Offline';

@@ -1,4 +1,4 @@
-import type { ReadonlyStore } from '@nearside/link';
+import { createSerialQueue, type ReadonlyStore } from '@nearside/link';
 import { PERMISSION_IDS, type PermissionId } from '@nearside/protocol';
 import { createStore } from 'zustand/vanilla';
 import type { Permissions, PermissionStatus } from '../platform/permissions';
@@ -23,10 +23,9 @@ export async function createPermissionMonitor(
 ): Promise<PermissionMonitor> {
   const initialStatuses = await readStatuses(permissions);
   const store = createStore(() => initialStatuses);
-
-  async function refresh() {
-    store.setState(await readStatuses(permissions));
-  }
+  // Concurrent reads could finish out of order, and restore a revoked permission.
+  const enqueue = createSerialQueue();
+  const refresh = () => enqueue(async () => store.setState(await readStatuses(permissions)));
 
   return {
     store,

@@ -1,3 +1,4 @@
+import { logFailure, type Logger } from '@nearside/link';
 import type { z } from 'zod';
 import { CORE_MIGRATIONS } from '../db/core-schema';
 import { migrateSchema } from '../db/migrate';
@@ -11,25 +12,34 @@ export interface UserStorage {
     key: string,
     schema: z.ZodType<Value>,
   ): Promise<StoredValue<Value>>;
+  /** A listener that fails is logged, and stops no other part of the wipe. */
   onWipe(listener: () => void | Promise<void>): void;
   wipe(): Promise<void>;
 }
 
-export async function openUserStorage(database: Database): Promise<UserStorage> {
+export async function openUserStorage(database: Database, logger: Logger): Promise<UserStorage> {
   await migrateSchema(database, 'core', CORE_MIGRATIONS);
   const wipeListeners: (() => void | Promise<void>)[] = [];
+  const valueResets: (() => Promise<void>)[] = [];
 
   return {
     async loadValue(key, schema) {
       const value = await loadStoredValue(database, key, schema);
-      wipeListeners.push(value.reset);
+      valueResets.push(value.reset);
       return value;
     },
     onWipe(listener) {
       wipeListeners.push(listener);
     },
     async wipe() {
-      for (const listener of wipeListeners) await listener();
+      for (const listener of wipeListeners) {
+        try {
+          await listener();
+        } catch (error) {
+          logFailure(logger, 'wipe.listener', error);
+        }
+      }
+      for (const resetValue of valueResets) await resetValue();
       await wipeTables(database);
     },
   };

@@ -41,6 +41,7 @@ export function createPhotoAccess(context: FeatureContext, onChange: () => void)
   context.onStop(permissions.store.subscribe(startRefresh));
   context.onStop(lifecycle.onForegroundChange(openPendingDialog));
   context.onStop(notifier.onTap((id) => id === SELECTION_NOTICE_ID && requestDialog()));
+  context.onWipe(() => notifier.dismiss(SELECTION_NOTICE_ID));
 
   return {
     store,
