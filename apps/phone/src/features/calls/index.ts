@@ -12,7 +12,7 @@ import {
 } from '@nearside/protocol/features/calls';
 import type { FeatureContext } from '../../runtime/context';
 import type { ContactsFeature } from '../contacts';
-import { syncOnChange } from '../sync-on-change';
+import { skipRepeats, syncOnChange } from '../sync-on-change';
 import { closeInterruptedEntries, createCallActivity } from './call-activity';
 import { checkAudio } from './call-audio';
 import { createCallCommands } from './call-commands';
@@ -37,7 +37,7 @@ function syncCalls(context: FeatureContext, peer: Peer, tracker: CallTracker): U
       logEvent: 'calls.syncRecent',
       sources: [telephony.onRecentCallsChange],
       readState: () => telephony.listRecentCalls(MAX_RECENT_CALL_COUNT),
-      sendState: (calls) => peer.send(recentCallsChanged, { calls }),
+      sendState: skipRepeats((calls) => peer.send(recentCallsChanged, { calls })),
     }),
     bluetooth.onChange(() => peer.send(bluetoothChanged, {})),
   ];

@@ -56,6 +56,11 @@ export function createContactsFeature(context: FeatureContext): ContactsFeature 
   }
   context.onWipe(clearCache);
   context.onStop(clearCache);
+  context.onStop(
+    permissions.store.subscribe(({ contacts }) => {
+      if (contacts !== 'granted') clearCache();
+    }),
+  );
 
   context.onComputer(({ peer, transfers }) => {
     peer.handle(listContacts, async ({ offset }) => {

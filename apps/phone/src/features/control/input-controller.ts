@@ -7,8 +7,6 @@ import { createKeyboard } from './keyboard';
 import { createTouchscreen, toDisplayPixel } from './touchscreen';
 import { createWheel } from './wheel';
 
-export type InputController = ReturnType<typeof createInputController>;
-
 /** Returns the `packageName` argument of `Keyboard`, so that keys never reach another visible app. */
 function getUnfocusedTarget({ windows }: DisplayState, packageName: string | null): string | null {
   const appWindows = windows.filter(

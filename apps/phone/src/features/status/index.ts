@@ -1,7 +1,6 @@
-import type { Peer, Unsubscribe } from '@nearside/link';
 import { type DeviceStatus, statusChanged } from '@nearside/protocol/features/status';
 import type { FeatureContext } from '../../runtime/context';
-import { syncOnChange } from '../sync-on-change';
+import { skipRepeats, syncOnChange } from '../sync-on-change';
 
 export function createStatusFeature(context: FeatureContext): void {
   const { statusMonitor, network } = context.services;
@@ -10,20 +9,14 @@ export function createStatusFeature(context: FeatureContext): void {
     return { ...(await statusMonitor.readStatus()), networkType: network.getState().type };
   }
 
-  function startReporting(peer: Peer): Unsubscribe {
-    let sentJson: string | null = null;
-    return syncOnChange(context, peer, {
-      logEvent: 'status.sync',
-      sources: [statusMonitor.onChange, network.onChange],
-      readState: readStatus,
-      sendState(status) {
-        const json = JSON.stringify(status);
-        if (json !== sentJson && peer.send(statusChanged, status)) sentJson = json;
-      },
-    });
-  }
-
   context.onComputer(({ peer }) => {
-    peer.runWhileAvailable(null, () => startReporting(peer));
+    peer.runWhileAvailable(null, () =>
+      syncOnChange(context, peer, {
+        logEvent: 'status.sync',
+        sources: [statusMonitor.onChange, network.onChange],
+        readState: readStatus,
+        sendState: skipRepeats((status) => peer.send(statusChanged, status)),
+      }),
+    );
   });
 }
