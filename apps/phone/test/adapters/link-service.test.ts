@@ -7,6 +7,8 @@ jest.mock('../../modules/nearside-link', () => ({
   NearsideLink: jest.requireActual('./native-module-mock').createNativeModuleMock(),
 }));
 
+const STATUS = { statusText: 'Offline', needsWakeLock: true };
+
 function runLinkTask(runtimeStart: Promise<unknown>) {
   const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
   registerLinkTask(runtimeStart);
@@ -16,10 +18,10 @@ function runLinkTask(runtimeStart: Promise<unknown>) {
 
 afterEach(() => jest.resetAllMocks());
 
-test('starting passes the status text to the notification', async () => {
-  await createLinkService().start({ statusText: 'Offline' });
+test('starting passes the status to the service', async () => {
+  await createLinkService().start(STATUS);
 
-  expect(NearsideLink.start).toHaveBeenCalledWith('Offline');
+  expect(NearsideLink.start).toHaveBeenCalledWith('Offline', true);
 });
 
 test('a start that Android refuses rejects', async () => {
@@ -27,7 +29,7 @@ test('a start that Android refuses rejects', async () => {
     .mocked(NearsideLink.start)
     .mockRejectedValue(new Error('ForegroundServiceStartNotAllowedException'));
 
-  await expect(createLinkService().start({ statusText: 'Offline' })).rejects.toThrow('NotAllowed');
+  await expect(createLinkService().start(STATUS)).rejects.toThrow('NotAllowed');
 });
 
 test('a pause from the tile reaches the listener', () => {

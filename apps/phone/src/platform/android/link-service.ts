@@ -4,7 +4,7 @@ import { toUnsubscribe } from './subscription';
 
 export function createLinkService(): LinkService {
   return {
-    start: ({ statusText }) => NearsideLink.start(statusText),
+    start: ({ statusText, needsWakeLock }) => NearsideLink.start(statusText, needsWakeLock),
     stop: () => NearsideLink.stop(),
     isPaused: () => NearsideLink.isPaused(),
     setPaused: (isPaused) => NearsideLink.setPaused(isPaused),

@@ -11,7 +11,7 @@ export function registerLinkTask(runtimeStart: Promise<unknown>): void {
     try {
       await runtimeStart;
     } catch {
-      // The service would otherwise hold its wake lock and notification for a link that is not running.
+      // The service would otherwise show its notification for a link that is not running.
       await NearsideLink.stop();
     }
   });
