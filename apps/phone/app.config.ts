@@ -11,6 +11,8 @@ const UNUSED_PERMISSIONS = [
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.WRITE_EXTERNAL_STORAGE',
   'android.permission.RECORD_AUDIO',
+  // expo-network: the IP address.
+  'android.permission.ACCESS_WIFI_STATE',
   // expo-secure-store: biometric prompts.
   'android.permission.USE_BIOMETRIC',
   'android.permission.USE_FINGERPRINT',
@@ -56,7 +58,7 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     // The LAN route uses ws:// and http://. Every payload on it is already encrypted.
     ['expo-build-properties', { android: { minSdkVersion: 29, usesCleartextTraffic: true } }],
     ['expo-camera', { recordAudioAndroid: false }],
@@ -79,6 +81,7 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/with-data-extraction-disabled.ts',
+    './plugins/with-left-to-right-layout.ts',
   ],
 };
 
