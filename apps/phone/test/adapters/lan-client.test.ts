@@ -11,10 +11,12 @@ const REQUEST = {
   signal: new AbortController().signal,
 };
 
-function mockResponse(status: number, bytes: number[]) {
-  jest
-    .mocked(fetch)
-    .mockResolvedValue({ status, arrayBuffer: async () => new Uint8Array(bytes).buffer } as never);
+function mockResponse(status: number, bytes: number[], contentLength = bytes.length) {
+  jest.mocked(fetch).mockResolvedValue({
+    status,
+    headers: new Headers({ 'content-length': String(contentLength) }),
+    arrayBuffer: async () => new Uint8Array(bytes).buffer,
+  } as never);
 }
 
 test('a post passes its bytes, headers and signal, and follows no redirect', async () => {
@@ -33,6 +35,12 @@ test('an error status resolves with the response', async () => {
   mockResponse(403, [7]);
 
   expect(await createLanClient().post(REQUEST)).toEqual({ status: 403, body: new Uint8Array([7]) });
+});
+
+test('a truncated body rejects', async () => {
+  mockResponse(200, [7], 2);
+
+  await expect(createLanClient().post(REQUEST)).rejects.toThrow('Content-Length 2');
 });
 
 test('a socket that is closed while it connects is closed again when it opens', () => {

@@ -15,6 +15,16 @@ function openSocket(url: string): Socket {
   return socket;
 }
 
+/** When the connection fails in mid-body, expo/fetch resolves with the bytes that arrived. */
+async function readBody(response: Pick<Response, 'arrayBuffer' | 'headers'>): Promise<Uint8Array> {
+  const body = new Uint8Array(await response.arrayBuffer());
+  const contentLength = Number(response.headers.get('content-length'));
+  if (body.length < contentLength) {
+    throw new Error(`the body has ${body.length} bytes, below Content-Length ${contentLength}`);
+  }
+  return body;
+}
+
 export function createLanClient(): LanClient {
   return {
     openSocket,
@@ -28,7 +38,7 @@ export function createLanClient(): LanClient {
         credentials: 'omit',
         redirect: 'error',
       });
-      return { status: response.status, body: new Uint8Array(await response.arrayBuffer()) };
+      return { status: response.status, body: await readBody(response) };
     },
   };
 }
