@@ -19,6 +19,8 @@ const VALUES = {
   FUNCTIONS_EMULATOR_HOST: '127.0.0.1:3',
 };
 
+const logger = { log: jest.fn() };
+
 function setEnvironment(values: Record<string, string>) {
   for (const name of Object.keys(VALUES))
     process.env[`EXPO_PUBLIC_FIREBASE_${name}`] = values[name] ?? '';
@@ -27,13 +29,13 @@ function setEnvironment(values: Record<string, string>) {
 test('a build without Firebase values has no backend', () => {
   setEnvironment({});
 
-  expect(createBackend()).toBeNull();
+  expect(createBackend(logger)).toBeNull();
 });
 
 test('every Firebase value reaches the backend', () => {
   setEnvironment(VALUES);
 
-  createBackend();
+  createBackend(logger);
 
   expect(jest.mocked(createFirebaseBackend).mock.lastCall?.[0]).toEqual({
     apiKey: 'key',
@@ -42,4 +44,12 @@ test('every Firebase value reaches the backend', () => {
     region: 'europe-west1',
     emulators: { auth: '127.0.0.1:1', firestore: '127.0.0.1:2', functions: '127.0.0.1:3' },
   });
+});
+
+test('the backend reports its failures to the given logger', () => {
+  setEnvironment(VALUES);
+
+  createBackend(logger);
+
+  expect(jest.mocked(createFirebaseBackend).mock.lastCall?.[1].logger).toBe(logger);
 });

@@ -1,13 +1,14 @@
 import { AppRegistry } from 'react-native';
 import { NearsideDevice } from '../../modules/nearside-device';
 import { LINK_TASK_KEY, NearsideLink } from '../../modules/nearside-link';
-import { NearsideNetwork } from '../../modules/nearside-network';
 import { NearsidePermissions } from '../../modules/nearside-permissions';
 import { NearsideScheduler } from '../../modules/nearside-scheduler';
+import { createBackend } from '../../src/platform/android/backend';
 import type { PhoneRuntime } from '../../src/runtime/create-runtime';
+import { removeApisAbsentFromHermes } from './hermes-globals';
 
-// Runs apps/phone/index.ts as after a boot: nothing renders, and, as on Hermes, `Buffer` and
-// `crypto` are absent. The build has no Firebase configuration.
+// Runs apps/phone/index.ts as after a boot: nothing renders, and the APIs that Hermes lacks are
+// absent. The build has no Firebase configuration.
 
 jest.mock('expo', () => {
   const expo = jest.requireActual('expo');
@@ -29,6 +30,11 @@ jest.mock('expo-notifications', () =>
 jest.mock('expo-media-library', () => ({
   getPermissionsAsync: async () => ({ accessPrivileges: 'none' }),
 }));
+jest.mock('expo-network', () => ({
+  ...jest.requireActual('expo-network'),
+  addNetworkStateListener: jest.fn(),
+  getNetworkStateAsync: async () => ({ type: 'NONE' }),
+}));
 jest.mock('expo-image', () => ({}));
 jest.mock('expo-image-manipulator', () => ({}));
 jest.mock('expo-sqlite', () => ({
@@ -41,29 +47,28 @@ jest.mock('expo-sqlite', () => ({
     };
   },
 }));
-jest.mock('../../src/platform/android/backend', () => ({ createBackend: () => null }));
+jest.mock('../../src/platform/android/backend', () => ({ createBackend: jest.fn(() => null) }));
 // The real `startApp` lists the routes with `require.context`, which only Metro provides.
 jest.mock('../../src/start-app', () => ({
   startApp: jest.fn(jest.requireActual('../../src/runtime/create-runtime').startPhoneRuntime),
 }));
 
-const { Buffer, crypto, setTimeout, clearTimeout, setInterval, clearInterval } = globalThis;
+const { setTimeout, clearTimeout, setInterval, clearInterval } = globalThis;
 const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
 let runtime: PhoneRuntime;
+let restoreApis: () => void;
 
 beforeAll(async () => {
   jest
     .mocked(NearsideDevice.getInfo)
     .mockReturnValue({ name: 'Phone', model: 'Pixel 9', appVersion: '1.0.0' });
-  jest.mocked(NearsideNetwork.getState).mockReturnValue({ type: 'none', isMetered: false });
   jest.mocked(NearsidePermissions.getRuntimeStatuses).mockResolvedValue(['denied']);
   jest.mocked(NearsideScheduler.getElapsedRealtime).mockReturnValue(0);
   jest.mocked(NearsideLink.isPaused).mockReturnValue(false);
   jest.mocked(NearsideLink.stop).mockResolvedValue();
   // The SQLite stand-in needs Buffer while it loads.
   jest.requireActual('node-sqlite3-wasm');
-  Reflect.deleteProperty(globalThis, 'Buffer');
-  Reflect.deleteProperty(globalThis, 'crypto');
+  restoreApis = removeApisAbsentFromHermes();
 
   jest.requireActual('../../index');
   runtime = await jest.requireMock('../../src/start-app').startApp.mock.results[0].value;
@@ -71,14 +76,8 @@ beforeAll(async () => {
 
 afterAll(async () => {
   await runtime?.stop();
-  Object.assign(globalThis, {
-    Buffer,
-    crypto,
-    setTimeout,
-    clearTimeout,
-    setInterval,
-    clearInterval,
-  });
+  restoreApis();
+  Object.assign(globalThis, { setTimeout, clearTimeout, setInterval, clearInterval });
 });
 
 test('the runtime starts with its default settings', () => {
@@ -90,6 +89,15 @@ test('the headless task is registered and completes', async () => {
 
   expect(taskKey).toBe(LINK_TASK_KEY);
   await expect(getTask()({})).resolves.toBeUndefined();
+});
+
+test('a backend failure is written to the feedback log', async () => {
+  const [logger] = jest.mocked(createBackend).mock.lastCall!;
+
+  logger.log('backend.call_failed', { code: 'unavailable' });
+  await Promise.resolve();
+
+  expect(runtime.log.getText()).toContain('backend.call_failed code=unavailable');
 });
 
 test('tweetnacl finds a random source', () => {

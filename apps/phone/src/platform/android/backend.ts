@@ -2,9 +2,7 @@ import type { Backend, Logger } from '@nearside/link';
 import { createFirebaseBackend, readFirebaseConfig } from '@nearside/link/firebase';
 import { createScheduler } from './scheduler';
 
-const logcatLogger: Logger = { log: (event, fields = {}) => console.info(event, fields) };
-
-export function createBackend(): Backend | null {
+export function createBackend(logger: Logger): Backend | null {
   // Expo inlines only literal `process.env.NAME` expressions.
   const config = readFirebaseConfig({
     EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
@@ -17,7 +15,5 @@ export function createBackend(): Backend | null {
     EXPO_PUBLIC_FIREBASE_FUNCTIONS_EMULATOR_HOST:
       process.env.EXPO_PUBLIC_FIREBASE_FUNCTIONS_EMULATOR_HOST,
   });
-  return (
-    config && createFirebaseBackend(config, { scheduler: createScheduler(), logger: logcatLogger })
-  );
+  return config && createFirebaseBackend(config, { scheduler: createScheduler(), logger });
 }
