@@ -36,6 +36,18 @@ describe('on the phone', () => {
     expect(listOpenedUrls()).toEqual([PAGE_URL]);
   });
 
+  it('dismisses the notification of an earlier process when the computer is unpaired', async () => {
+    const { phone, pairingId, sendToPhone } = await startLinkDevices();
+    phone.lifecycle.setAppOpen(false);
+    await sendToPhone();
+    const { notices } = phone.notifier.store.getState();
+    await phone.restart();
+    // A killed process does not dismiss its notifications.
+    await phone.notifier.show(notices[0]);
+    await phone.runtime.link.unpair(pairingId);
+    expect(phone.notifier.store.getState().notices).toEqual([]);
+  });
+
   it('opens a link from Activity after a restart', async () => {
     const { phone, sendToPhone, listOpenedUrls } = await startLinkDevices();
     await sendToPhone();

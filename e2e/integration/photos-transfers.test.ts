@@ -48,6 +48,28 @@ describe('originals', () => {
     await expect.poll(() => existsSync(desktop.services.fileClipboard.copiedPaths[0])).toBe(false);
   });
 
+  it('leave the cache when the photos toggle turns off', async () => {
+    const { phone, desktop, pairingId, ids } = await startWithFiles(['a.jpg']);
+    await desktop.api.photos.copyFiles({ pairingId, ids });
+    await phone.runtime.toggles.setEnabled(pairingId, 'photos', false);
+    await expect.poll(() => existsSync(desktop.services.fileClipboard.copiedPaths[0])).toBe(false);
+  });
+
+  it('leave the cache at the next start, also for a phone that is no longer paired', async () => {
+    const { desktop } = await startPhotoDevices();
+    const orphanDirectory = join(desktop.dataDirectory, 'photos', 'former-pairing');
+    await mkdir(orphanDirectory, { recursive: true });
+    await desktop.restart();
+    await expect.poll(() => existsSync(orphanDirectory)).toBe(false);
+  });
+
+  it('are pulled once for a double click', async () => {
+    const { desktop, pairingId, ids, downloadDirectory } = await startWithFiles(['a.jpg']);
+    const showPhoto = () => desktop.api.photos.showInFileManager({ pairingId, id: ids[0] });
+    await Promise.all([showPhoto(), showPhoto()]);
+    expect(await listFiles(downloadDirectory)).toHaveLength(1);
+  });
+
   it('fail with the cause when the photo was deleted', async () => {
     const { phone, desktop, pairingId, ids } = await startWithFiles(['a.jpg']);
     phone.photoLibrary.deletePhoto(ids[0]);

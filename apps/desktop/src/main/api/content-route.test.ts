@@ -2,6 +2,7 @@ import { createDeferred } from '@nearside/link';
 import { defineContent, LinkError } from '@nearside/protocol';
 import { expect, onTestFinished, test } from 'vitest';
 import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
 import { createApiUrl } from '../../shared/api-paths';
 import { createApiServer } from './api-server';
 import { createContentCache } from './content-route';
@@ -17,8 +18,9 @@ const ICON = { bytes: new Uint8Array([1, 2, 3]), mime: 'image/png' };
 async function startContentRoute(provide = async () => ICON) {
   const signals = [];
   let dispose;
+  const store = createStore(() => ({ profile: { enabledFeatures: ['photos'] } }));
   const phone = {
-    peer: { pairingId: 'phone', onDispose: (listener) => (dispose = listener) },
+    peer: { pairingId: 'phone', store, onDispose: (listener) => (dispose = listener) },
     transfers: {
       content: {
         fetch(_definition, _params, { signal }) {
@@ -40,7 +42,7 @@ async function startContentRoute(provide = async () => ICON) {
     fetch(createApiUrl(listener, `/content/phone/${type}`, { params: JSON.stringify(params) }), {
       signal,
     });
-  return { cache, signals, fetchIcon, dispose };
+  return { cache, signals, fetchIcon, dispose, store };
 }
 
 test('serves the bytes, which the browser may not store', async () => {
@@ -72,6 +74,23 @@ test('forgets the content of an unpaired phone', async () => {
   await fetchIcon();
   dispose('unpaired');
   await fetchIcon();
+  expect(signals).toHaveLength(2);
+});
+
+test('forgets the content of a phone that turns a feature off', async () => {
+  const { fetchIcon, signals, store } = await startContentRoute();
+  await fetchIcon();
+  store.setState({ profile: { enabledFeatures: [] } });
+  await fetchIcon();
+  expect(signals).toHaveLength(2);
+});
+
+test('does not cache a download that outlasts its feature', async () => {
+  const { cache, signals, store } = await startContentRoute();
+  const download = cache.fetch('phone', iconContent, { id: 'a' });
+  store.setState({ profile: { enabledFeatures: [] } });
+  await download;
+  await cache.fetch('phone', iconContent, { id: 'a' });
   expect(signals).toHaveLength(2);
 });
 

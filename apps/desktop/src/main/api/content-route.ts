@@ -1,4 +1,5 @@
 import type { ServerResponse } from 'node:http';
+import { isDeepStrictEqual } from 'node:util';
 import type { Content } from '@nearside/link/transfer';
 import { LinkError, MB, parseJson, type ContentDefinition } from '@nearside/protocol';
 import { LRUCache } from 'lru-cache';
@@ -42,10 +43,17 @@ export function createContentCache(routes: Routes, attach: DesktopContext['attac
   });
 
   const phones = attach((phone) => {
-    phone.peer.onDispose(() => {
-      const keys = [...cache.keys()].filter((key) => key.startsWith(phone.peer.pairingId));
-      for (const key of keys) cache.delete(key);
+    const { peer } = phone;
+    function removeContent() {
+      const isOwn = (key: string) => key.startsWith(peer.pairingId);
+      for (const key of [...cache.keys()].filter(isOwn)) cache.delete(key);
+      for (const key of [...downloads.keys()].filter(isOwn)) downloads.delete(key);
+    }
+    // The phone then decides again about each item, with its new toggles and permissions.
+    peer.store.subscribe(({ profile }, previous) => {
+      if (!isDeepStrictEqual(profile, previous.profile)) removeContent();
     });
+    peer.onDispose(removeContent);
     return phone;
   });
 
@@ -79,9 +87,7 @@ export function createContentCache(routes: Routes, attach: DesktopContext['attac
     signal?.addEventListener('abort', leave);
     try {
       const content = await download.result;
-      // Throws when the phone was unpaired during the download.
-      phones.get(pairingId);
-      cache.set(key, content);
+      if (downloads.get(key) === download) cache.set(key, content);
       return content;
     } finally {
       signal?.removeEventListener('abort', leave);

@@ -14,7 +14,7 @@ const trpc = initTRPC.create({
   }),
 });
 
-export const { router, procedure, createCallerFactory } = trpc;
+export const { router, procedure } = trpc;
 
 /** A procedure about one phone. A further `.input(z.object(...))` adds fields to `pairingId`. */
 export const phoneProcedure = procedure.input(z.object({ pairingId: z.uuid() }));

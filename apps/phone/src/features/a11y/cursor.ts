@@ -3,7 +3,7 @@ import type { TreeNode } from '../../platform/node-trees';
 import { isInSubtree, type Item } from './focus-order';
 
 /** Also compares labels, because a list reuses the view of a row for another row. */
-export function isSameItem(first: Item, second: Item): boolean {
+function isSameItem(first: Item, second: Item): boolean {
   return first.node.id === second.node.id && first.description.label === second.description.label;
 }
 

@@ -21,6 +21,10 @@ const NOTICE_ID = 'a11y-reading';
 /** The accessibility bridge. One computer reads at a time, and a new session replaces the old one. */
 export function createA11yFeature({ services, logger, onComputer }: FeatureContext) {
   const store = createStore(() => ({ session: null as ReadingSession | null }));
+  const dismissNotice = () =>
+    runInBackground(logger, 'a11y.dismissNotice', services.notifier.dismiss(NOTICE_ID));
+  // The previous process can have ended during a session.
+  dismissNotice();
 
   function endSession(reason: EndReason | null): void {
     const { session } = store.getState();
@@ -29,7 +33,7 @@ export function createA11yFeature({ services, logger, onComputer }: FeatureConte
     store.setState({ session: null });
     if (reason)
       session.peer.send(reportSent, { sessionId: session.id, report: { type: 'end', reason } });
-    runInBackground(logger, 'a11y.dismissNotice', services.notifier.dismiss(NOTICE_ID));
+    dismissNotice();
   }
 
   function startSession(peer: Peer, id: string): void {

@@ -72,8 +72,11 @@ export function createLinksFeature(context: FeatureContext) {
       return null;
     });
     peer.onDispose(() => {
-      const links = store.getState().links.filter((link) => link.pairingId === peer.pairingId);
-      links.forEach(({ id }) => dismissLink(id));
+      // A notice outlives the process and `store`, so Activity also names the ones to dismiss.
+      const entries = activity.store.getState().entries.filter(({ kind }) => kind === 'link');
+      for (const { id, pairingId } of [...store.getState().links, ...entries]) {
+        if (pairingId === peer.pairingId) dismissLink(id);
+      }
     });
   });
 

@@ -1,11 +1,11 @@
 import type { Peer, ReadonlyStore } from '@nearside/link';
-import { getFeatureRefusal } from '@nearside/protocol';
 import {
   listenerDisconnected,
   type NotificationChange,
   notificationsChanged,
 } from '@nearside/protocol/features/notifications';
 import { createStore } from 'zustand/vanilla';
+import { onFeatureRevoked } from '../on-feature-revoked';
 import { createNotificationView, hasNewContent, type NotificationView } from './content';
 import type { NotificationAlerts } from './notification-alerts';
 
@@ -63,9 +63,6 @@ export function syncNotifications(
   peer.subscribe(notificationsChanged, applyChange);
   peer.subscribe(listenerDisconnected, () => store.setState({ status: 'listenerDisconnected' }));
   peer.runWhileAvailable('notifications', () => () => store.setState({ status: 'loading' }));
-  peer.store.subscribe(({ profile }) => {
-    if (profile && getFeatureRefusal(profile, 'notifications')) forgetNotifications();
-  });
-  peer.onDispose(forgetNotifications);
+  onFeatureRevoked(peer, 'notifications', forgetNotifications);
   return store;
 }

@@ -2,7 +2,7 @@ import { createReadStream } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { extname, isAbsolute, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { runInBackground } from '@nearside/link';
+import { logFailure } from '@nearside/link';
 import { LinkError } from '@nearside/protocol';
 import {
   largeRendition,
@@ -21,6 +21,7 @@ import { phoneProcedure, router } from '../../api/trpc';
 import type { DesktopContext } from '../../context';
 import { getFileVersion, getMimeType } from '../../transfers/source-files';
 import { getUploadDirectory } from '../../transfers/transfer-host';
+import { onFeatureRevoked } from '../on-feature-revoked';
 import { createLibrary } from './library';
 import { createOriginals } from './originals';
 
@@ -40,15 +41,20 @@ export function createPhotosFeature(context: DesktopContext) {
   for (const rendition of [thumbnailRendition, previewRendition, largeRendition])
     context.content.register(rendition);
 
+  /** Holds the originals that were copied or dragged out, while their phone shares photos. */
+  const cacheRoot = join(context.dataDirectory, 'photos');
+  const clearCache = (directory: string) =>
+    rm(directory, { recursive: true, force: true }).catch((error: unknown) =>
+      logFailure(context.logger, 'photos.clearCache', error),
+    );
+  void clearCache(cacheRoot);
+
   const phones = context.attach((phone) => {
     const { peer } = phone;
     const { jobs } = phone.transfers;
     jobs.registerKind(photoTransfer, {});
-    /** Holds the originals that were copied or dragged out, while the companion runs. */
-    const cacheDirectory = join(context.dataDirectory, 'photos', peer.pairingId);
-    const clearCache = () => rm(cacheDirectory, { recursive: true, force: true });
-    runInBackground(context.logger, 'photos.clearCache', clearCache());
-    peer.onDispose(clearCache);
+    const cacheDirectory = join(cacheRoot, peer.pairingId);
+    onFeatureRevoked(peer, 'photos', () => clearCache(cacheDirectory));
     const library = createLibrary(phone, context.logger);
     return { peer, jobs, cacheDirectory, library, originals: createOriginals(jobs) };
   });

@@ -1,12 +1,5 @@
 import { createSerialQueue, logFailure, type Logger, type Unsubscribe } from '@nearside/link';
-import {
-  decodeUtf8,
-  getErrorCode,
-  getFeatureRefusal,
-  LinkError,
-  parseJson,
-  type ErrorCode,
-} from '@nearside/protocol';
+import { decodeUtf8, getErrorCode, LinkError, parseJson, type ErrorCode } from '@nearside/protocol';
 import {
   MAX_PHOTO_COUNT,
   photoListContent,
@@ -17,6 +10,7 @@ import {
 } from '@nearside/protocol/features/photos';
 import { createStore } from 'zustand/vanilla';
 import type { Phone } from '../../context';
+import { isFeatureRevoked, onFeatureRevoked } from '../on-feature-revoked';
 
 /** More than the largest window shows, so thumbnails load while the rest of the list travels. */
 const FIRST_PAGE_SIZE = 120;
@@ -32,8 +26,6 @@ export interface LibraryState {
 
 const EMPTY_STATE: LibraryState = { list: null, isComplete: false, error: null };
 
-export type Library = ReturnType<typeof createLibrary>;
-
 /** Mirrors the phone's photo list in memory. It is fetched only while something displays it. */
 export function createLibrary({ peer, transfers }: Phone, logger: Logger) {
   const store = createStore(() => EMPTY_STATE);
@@ -42,6 +34,8 @@ export function createLibrary({ peer, transfers }: Phone, logger: Logger) {
 
   async function fetchList(limit: number): Promise<PhotoList> {
     const { bytes } = await transfers.content.fetch(photoListContent, { limit });
+    if (isFeatureRevoked(peer.store.getState(), 'photos'))
+      throw new LinkError('feature_disabled', 'photos was revoked during the fetch');
     const { data: list } = photoListSchema.safeParse(parseJson(decodeUtf8(bytes)));
     if (!list) throw new LinkError('invalid_request', 'the photo list is invalid');
     const isComplete = limit === MAX_PHOTO_COUNT || list.photos.length < limit;
@@ -69,9 +63,7 @@ export function createLibrary({ peer, transfers }: Phone, logger: Logger) {
     });
   }
 
-  peer.store.subscribe(({ profile }) => {
-    if (profile && getFeatureRefusal(profile, 'photos')) store.setState(EMPTY_STATE);
-  });
+  onFeatureRevoked(peer, 'photos', () => store.setState(EMPTY_STATE));
 
   return {
     store,

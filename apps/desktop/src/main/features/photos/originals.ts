@@ -11,6 +11,7 @@ import {
 /** Pulls original files, and remembers where each was saved. */
 export function createOriginals(jobs: TransferJobs) {
   const savedPaths = new Map<string, string>();
+  const pendingSaves = new Map<string, Promise<string[]>>();
   const getKey = ({ id, modifiedAt }: Photo, directory: string) =>
     `${id} ${modifiedAt} ${directory}`;
 
@@ -50,12 +51,18 @@ export function createOriginals(jobs: TransferJobs) {
     return photos.map((photo) => getSavedPath(photo, directory));
   }
 
-  /** Pulls only the photos that have no copy in `directory`. */
+  /** Pulls only the photos that have no copy in `directory`, and none on its way there. */
   async function saveMissingPhotos(photos: Photo[], directory: string): Promise<void> {
-    await savePhotos(
-      photos.filter((photo) => findSavedPath(photo, directory) === null),
-      directory,
+    const getPendingSave = (photo: Photo) => pendingSaves.get(getKey(photo, directory));
+    const missingPhotos = photos.filter(
+      (photo) => !getPendingSave(photo) && findSavedPath(photo, directory) === null,
     );
+    const keys = missingPhotos.map((photo) => getKey(photo, directory));
+    const save = savePhotos(missingPhotos, directory).finally(() =>
+      keys.forEach((key) => pendingSaves.delete(key)),
+    );
+    keys.forEach((key) => pendingSaves.set(key, save));
+    await Promise.all(photos.map(getPendingSave));
   }
 
   return { startPull, savePhotos, saveMissingPhotos, getSavedPath };
