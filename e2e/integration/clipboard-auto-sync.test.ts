@@ -126,3 +126,11 @@ it('sends nothing after auto-sync is turned off', async () => {
   await advanceClock();
   expect(getPhoneClip()).toBeNull();
 });
+
+it('restarts the computer’s watcher after a crash', async () => {
+  const { desktop, advanceClock, getPhoneClip } = await startSyncingDevices();
+  desktop.services.clipboard.failWatcher();
+  await advanceClock();
+  desktop.services.clipboard.copy(A);
+  await expect.poll(getPhoneClip).toEqual(A);
+});

@@ -86,6 +86,17 @@ describe('the notification action', () => {
     expect(getDesktopClip()).toEqual(createTextClip('a'));
   });
 
+  it('names the computer that received the clip when another one fails', async () => {
+    const { phone, desktop, addDesktop, pair } = await startClipboardDevices();
+    await pair(phone, await addDesktop({ name: 'Office PC' }));
+    desktop.services.clipboard.store.setState({ isAvailable: false });
+    phone.clipboard.copy(createTextClip('a'));
+    phone.clipboardAction.tap();
+    await expect
+      .poll(phone.clipboardAction.store.getState)
+      .toMatchObject({ resultText: 'Copied to Office PC' });
+  });
+
   it('explains a refusal and releases the focus', async () => {
     const { phone } = await startClipboardDevices();
     phone.clipboard.copy(createTextClip('s3cret'), { isSensitive: true });

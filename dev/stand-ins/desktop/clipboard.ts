@@ -12,6 +12,7 @@ export function createSystemClipboardStandIn() {
     isAvailable: true,
   }));
   const counters = { watcherCount: 0, writeCount: 0 };
+  let failWatcher = () => {};
 
   function assertAvailable() {
     if (!store.getState().isAvailable) throw new LinkError('clipboard_unavailable');
@@ -37,10 +38,15 @@ export function createSystemClipboardStandIn() {
       assertAvailable();
       const unsubscribe = store.subscribe(() => listener());
       counters.watcherCount += 1;
-      signal.addEventListener('abort', () => {
+      try {
+        await new Promise<void>((resolve, reject) => {
+          signal.addEventListener('abort', () => resolve());
+          failWatcher = () => reject(new LinkError('clipboard_unavailable'));
+        });
+      } finally {
         counters.watcherCount -= 1;
         unsubscribe();
-      });
+      }
     },
   };
 
@@ -48,6 +54,8 @@ export function createSystemClipboardStandIn() {
     ...clipboard,
     store,
     counters,
+    /** The watcher's process crashes. */
+    failWatcher: () => failWatcher(),
     /** The user copies `clip` in another program; null clears the clipboard. */
     copy: (clip: Clip | null, formats: string[] = []) => store.setState({ clip, formats }),
   };

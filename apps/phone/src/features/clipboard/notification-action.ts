@@ -29,8 +29,16 @@ export function startNotificationAction(
     const clip = await clipboard.read().finally(() => clipboardAction.releaseFocus());
     const peers = listEnabledPeers().filter((peer) => peer.getRefusal(setClipboard) === null);
     if (peers.length === 0) throw new LinkError('offline', 'no connected computer accepts clips');
-    await Promise.all(peers.map(({ pairingId }) => sendClip(pairingId, clip)));
-    return `Copied to ${peers.map((peer) => peer.store.getState().name).join(', ')}`;
+    const results = await Promise.allSettled(
+      peers.map(async (peer) => {
+        await sendClip(peer.pairingId, clip);
+        return peer.store.getState().name;
+      }),
+    );
+    const names = results.flatMap((result) => (result.status === 'fulfilled' ? result.value : []));
+    const [firstResult] = results;
+    if (names.length === 0 && firstResult?.status === 'rejected') throw firstResult.reason;
+    return `Copied to ${names.join(', ')}`;
   }
 
   async function handleTap() {

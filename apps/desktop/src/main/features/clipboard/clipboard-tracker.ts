@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { createSerialQueue, runInBackground } from '@nearside/link';
+import { createRetryLoop, createSerialQueue, logFailure, runInBackground } from '@nearside/link';
 import type { ClipVersion, TrackedClipboard } from '@nearside/link/clipboard';
 import { getErrorCode } from '@nearside/protocol';
 import type { DesktopContext } from '../../context';
@@ -43,6 +43,18 @@ export function createClipboardTracker(
     runInBackground(logger, 'clipboard.change', recorded);
   }
 
+  /** Rejects when the watcher has failed and a new one can succeed. */
+  async function watchClipboard(signal: AbortSignal) {
+    // Content of unknown age counts as just copied: it is not sent, and no older clip replaces it.
+    version = { copiedAt: scheduler.getMonotonicTime(), copyId: null };
+    try {
+      await clipboard.watch(handleChange, signal);
+    } catch (error) {
+      logFailure(logger, 'clipboard.watch', error);
+      if (await clipboard.isAvailable()) throw error;
+    }
+  }
+
   return {
     read: () => clipboard.read(),
     write: (clip, copiedAt) =>
@@ -58,14 +70,12 @@ export function createClipboardTracker(
       watchController?.abort();
       watchController = isWatching ? new AbortController() : null;
       receivedFingerprint = null;
-      // Content of unknown age counts as just copied: it is not sent, and no older clip replaces it.
-      version = isWatching ? { copiedAt: scheduler.getMonotonicTime(), copyId: null } : null;
+      version = null;
       if (!watchController) return;
-      runInBackground(
-        logger,
-        'clipboard.watch',
-        clipboard.watch(handleChange, watchController.signal),
-      );
+      const { signal } = watchController;
+      const watchLoop = createRetryLoop(scheduler, () => watchClipboard(signal));
+      signal.addEventListener('abort', watchLoop.stop);
+      watchLoop.run();
     },
   };
 }

@@ -81,8 +81,8 @@ describe.runIf(canRunX11)('on an X server', { timeout: 30_000 }, () => {
   it('reports a copy to a watcher', async () => {
     const controller = new AbortController();
     const listener = vi.fn();
-    await clipboard.watch(listener, controller.signal);
-    // The native watcher subscribes on its own thread, after `watch` has resolved.
+    const watching = clipboard.watch(listener, controller.signal);
+    // The native watcher does not report when it has subscribed.
     await vi.waitFor(
       async () => {
         await copyWithXclip('UTF8_STRING', 'copied');
@@ -91,5 +91,6 @@ describe.runIf(canRunX11)('on an X server', { timeout: 30_000 }, () => {
       { ...POLL_OPTIONS, interval: 300 },
     );
     controller.abort();
+    await watching;
   });
 });

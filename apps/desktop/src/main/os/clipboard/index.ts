@@ -13,7 +13,10 @@ export interface SystemClipboard {
   /** Rejects with `clipboard_empty` or `clipboard_sensitive` when there is nothing to send. */
   read(): Promise<Clip>;
   write(clip: Clip): Promise<void>;
-  /** Runs `listener` after each change, including a `write`, until `signal` aborts. */
+  /**
+   * Runs `listener` after each change, including a `write`. Resolves when `signal` aborts, and
+   * rejects when the watcher fails before that.
+   */
   watch(listener: () => void, signal: AbortSignal): Promise<void>;
 }
 
@@ -70,7 +73,16 @@ export function createSystemClipboard(
       const child = startClipboardProcess(host.env);
       signal.addEventListener('abort', child.stop);
       child.onChange(listener);
-      await child.call('startWatch');
+      try {
+        await child.call('startWatch');
+        await child.waitForExit();
+        throw new LinkError('clipboard_unavailable', 'the watcher process ended');
+      } catch (error) {
+        if (!signal.aborted) throw error;
+      } finally {
+        signal.removeEventListener('abort', child.stop);
+        child.stop();
+      }
     },
   };
 }

@@ -1,5 +1,5 @@
 import { spawn } from 'node:child_process';
-import { on } from 'node:events';
+import { on, once } from 'node:events';
 import { createRequire } from 'node:module';
 import type * as NativeClipboard from '@crosscopy/clipboard';
 import { createSerialQueue } from '@nearside/link';
@@ -42,6 +42,8 @@ export interface ClipboardProcess {
   ): Promise<Awaited<ReturnType<Signature<Name>>>>;
   /** Runs `listener` for each change after `startWatch`. */
   onChange(listener: () => void): void;
+  /** Resolves when the process has ended, for any reason. */
+  waitForExit(): Promise<void>;
   stop(): void;
 }
 
@@ -93,6 +95,9 @@ export function startClipboardProcess(environment: NodeJS.ProcessEnv): Clipboard
       child.on('message', (message) => {
         if (message === 'change') listener();
       });
+    },
+    async waitForExit() {
+      if (!exitController.signal.aborted) await once(exitController.signal, 'abort');
     },
     stop: () => void child.kill(),
   };
