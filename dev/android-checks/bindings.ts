@@ -57,7 +57,7 @@ export function checkBindings(): Promise<string[]> {
     const kotlinSources = await readTextFiles(
       await listFiles(join(directory, 'android/src'), 'Module.kt'),
     );
-    const bindingSources = await readTextFiles([join(directory, 'index.ts')]);
+    const bindingSources = await readTextFiles(await listFiles(directory, 'index.ts'));
     return compareBinding(kotlinSources.join('\n'), bindingSources.join('\n'));
   });
 }
