@@ -42,7 +42,10 @@ jobs:
         run: npx expo prebuild --platform android --no-install
       - name: Build the APK, signed with the debug key
         working-directory: apps/phone/android
-        run: ./gradlew :app:assembleRelease -PreactNativeArchitectures=arm64-v8a
+        # Above the template's memory limits, for the number of Kotlin modules.
+        run: >-
+          ./gradlew :app:assembleRelease -PreactNativeArchitectures=arm64-v8a
+          '-Dorg.gradle.jvmargs=-Xmx4g -XX:MaxMetaspaceSize=1g'
       - uses: actions/upload-artifact@v4
         with:
           name: nearside-apk
