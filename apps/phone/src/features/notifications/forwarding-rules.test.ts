@@ -64,6 +64,19 @@ describe('getAlertMode', () => {
     expect([getMode(fields), getMode(fields, true)]).toEqual(['audible', 'none']);
   });
 
+  it('alerts once and silently for a missed call that rang on the computer', () => {
+    const posted = createPosted({ category: 'missed_call' });
+    const modes = [false, true].map((isUpdate) =>
+      getAlertMode(posted, { now: NOW, isUpdate, areCallsShared: true }),
+    );
+
+    expect(modes).toEqual(['silent', 'none']);
+  });
+
+  it('alerts for a missed call when calls are not shared', () => {
+    expect(getMode({ category: 'missed_call' })).toBe('audible');
+  });
+
   it('alerts for an update of a conversation that asks to alert once', () => {
     const lines = [{ sender: 'Maya', text: 'Hello', sentAt: NOW }];
 

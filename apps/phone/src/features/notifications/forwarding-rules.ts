@@ -4,6 +4,7 @@ import type { PostedNotification } from '../../platform/notification-listener';
 
 const IMPORTANCE_DEFAULT = 3;
 const CATEGORY_TRANSPORT = 'transport';
+const CATEGORY_MISSED_CALL = 'missed_call';
 
 /** A notification that was posted during a short disconnection still alerts. */
 export const MAX_ALERT_AGE_MS = MINUTE_MS;
@@ -37,15 +38,19 @@ export interface AlertConditions {
   isDoNotDisturbOn: boolean;
   /** True when an earlier version of the notification was sent in this session. */
   isUpdate: boolean;
+  /** True when the computer alerts for incoming calls itself. */
+  areCallsShared: boolean;
 }
 
 export function getAlertMode(
-  { isOngoing, importance, isOnlyAlertOnce, lines, postedAt }: PostedNotification,
-  { now, isDoNotDisturbOn, isUpdate }: AlertConditions,
+  { isOngoing, importance, isOnlyAlertOnce, lines, postedAt, category }: PostedNotification,
+  { now, isDoNotDisturbOn, isUpdate, areCallsShared }: AlertConditions,
 ): AlertMode {
   // Messaging apps set the flag also on updates that hold a new message.
   const isQuietUpdate = isUpdate && isOnlyAlertOnce && lines.length === 0;
   const isStale = now - postedAt > MAX_ALERT_AGE_MS;
   if (isOngoing || importance < IMPORTANCE_DEFAULT || isQuietUpdate || isStale) return 'none';
+  // The call has already rung on the computer, and the dialer updates the caller's name later.
+  if (category === CATEGORY_MISSED_CALL && areCallsShared) return isUpdate ? 'none' : 'silent';
   return isDoNotDisturbOn ? 'silent' : 'audible';
 }

@@ -27,12 +27,13 @@ export function startForwarding(
     }
     const { notifications, isDoNotDisturbOn } = shade;
     const now = scheduler.getWallTime();
+    const areCallsShared = peer.getRefusal({ feature: 'calls' }) === null;
     const changes = tracker.takeChanges(
       selectForwarded(notifications, excludedApps.isExcluded),
       (notification, isUpdate) =>
         excludedApps.wasIncludedSince(notification.appPackage, notification.postedAt)
           ? 'none'
-          : getAlertMode(notification, { now, isDoNotDisturbOn, isUpdate }),
+          : getAlertMode(notification, { now, isDoNotDisturbOn, isUpdate, areCallsShared }),
     );
     for (const change of changes) peer.send(notificationsChanged, change);
   }
