@@ -11,6 +11,8 @@ import type { ErrorCode } from '../errors';
 import { KB, MAX_LAN_FILE_BYTES, MAX_RELAY_FILE_BYTES, MB, MINUTE_MS } from '../limits';
 
 export const CHUNK_BYTES = 512 * KB;
+/** The chunk size of a job on each route. On the LAN, the cost of each request limits the speed. */
+export const JOB_CHUNK_BYTES = { lan: 4 * CHUNK_BYTES, relay: CHUNK_BYTES };
 /** Followed by `<stream id>/<offset>` on the desktop's LAN listener. */
 export const CHUNK_PATH_PREFIX = '/chunks/';
 export const MAX_JOB_FILE_COUNT = 20_000;
