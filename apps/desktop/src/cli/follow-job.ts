@@ -7,7 +7,7 @@ import { CliError } from './errors';
 const BAR_WIDTH = 24;
 const INTERRUPTED_EXIT_STATUS = 130;
 
-export function formatProgressLine(job: TransferJob): string {
+function formatProgressLine(job: TransferJob): string {
   if (job.status === 'offered') return 'Waiting for you to tap Save on the phone';
   if (job.status === 'queued')
     return job.error ? `Waiting: ${getErrorText(job.error)}` : 'Starting';

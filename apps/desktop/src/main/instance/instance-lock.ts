@@ -31,7 +31,12 @@ export async function acquireInstanceLock(
   } catch (error) {
     if (!hasErrorCode(error, 'EEXIST')) throw error;
   }
-  if (!(await isLockStale(path))) return null;
-  await release();
+  try {
+    if (!(await isLockStale(path))) return null;
+    await release();
+  } catch (error) {
+    // The holder has just released the lock.
+    if (!hasErrorCode(error, 'ENOENT')) throw error;
+  }
   return acquireInstanceLock(dataDirectory);
 }

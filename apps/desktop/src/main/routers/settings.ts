@@ -1,16 +1,16 @@
 import { access, constants, mkdir } from 'node:fs/promises';
-import { homedir } from 'node:os';
 import { isAbsolute, resolve } from 'node:path';
 import { LinkError } from '@nearside/protocol';
 import { z } from 'zod';
 import { observeStore } from '../api/observe';
 import { procedure, router } from '../api/trpc';
 import type { DesktopServices } from '../os/services';
+import { parseTypedPath } from '../os/typed-path';
 import { settingsChangeSchema, type SettingsStore } from '../settings';
 
-/** Creates the directory, and returns its path. Accepts `~` and the quotes of "Copy as path". */
+/** Creates the directory, and returns its path. */
 async function prepareDirectory(typedPath: string): Promise<string> {
-  const path = typedPath.replace(/^(["'])(.*)\1$/, '$2').replace(/^~(?=$|[\\/])/, () => homedir());
+  const path = parseTypedPath(typedPath);
   if (!isAbsolute(path))
     throw new LinkError('directory_unusable', 'downloadDirectory is not absolute');
   try {

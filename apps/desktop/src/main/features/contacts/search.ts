@@ -1,7 +1,4 @@
-/** Removes case and accents, so that "jose" finds "José". */
-function foldText(text: string): string {
-  return text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
-}
+import { createTextMatcher, foldText } from '@nearside/design';
 
 export interface Searchable {
   texts: string[];
@@ -11,7 +8,7 @@ export interface Searchable {
 /** Returns a predicate that needs every word of `query` in a text, or its digits in an address. */
 export function createMatcher(query: string): (candidate: Searchable) => boolean {
   const foldedQuery = foldText(query);
-  const words = foldedQuery.split(/\s+/).filter(Boolean);
+  const isTextMatch = createTextMatcher(query);
   // Stored addresses are in E.164 form, which has no trunk prefix.
   const digits = /\p{L}/u.test(foldedQuery)
     ? ''
@@ -19,8 +16,7 @@ export function createMatcher(query: string): (candidate: Searchable) => boolean
 
   return ({ texts, addresses }) => {
     if (digits !== '' && addresses.some((address) => address.includes(digits))) return true;
-    const text = foldText(texts.join('\n'));
-    return words.every((word) => text.includes(word));
+    return isTextMatch(texts.join('\n'));
   };
 }
 

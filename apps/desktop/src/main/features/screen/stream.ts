@@ -28,7 +28,7 @@ import { createVideoReceiver } from './video-receiver';
 import type { FinalMessage, Viewer } from './viewer';
 
 /** The phone's reason, or its unpairing, can arrive after a socket has closed. */
-export const REASON_TIMEOUT_MS = SECOND_MS;
+const REASON_TIMEOUT_MS = SECOND_MS;
 
 interface StreamOptions {
   peer: Peer;

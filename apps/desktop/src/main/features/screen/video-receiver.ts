@@ -14,8 +14,6 @@ export interface VideoListener {
   onClose(): void;
 }
 
-export type VideoReceiver = ReturnType<typeof createVideoReceiver>;
-
 /** The desktop's end of a stream's video socket. Only one socket ever authenticates. */
 export function createVideoReceiver(keyPromise: Promise<CipherKey>, listener: VideoListener) {
   const enqueueSend = createSerialQueue();
