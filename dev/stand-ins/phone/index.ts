@@ -1,4 +1,5 @@
 import type { PhoneServices } from '@nearside/phone/src/platform/services';
+import { createAppCacheStandIn } from './app-cache';
 import { createBackendStandIn } from './backend';
 import { createCameraStandIn } from './camera';
 import { createStandInContext, type PhoneOptions } from './context';
@@ -36,6 +37,7 @@ export function createSimulatedPhone(environment: PhoneEnvironment, options: Pho
   return {
     ...context,
     database: environment.database,
+    appCache: createAppCacheStandIn(),
     secrets: environment.secrets,
     lan: createLanStandIn(environment.lan, network),
     backend: createBackendStandIn(context),

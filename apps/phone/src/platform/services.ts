@@ -1,4 +1,5 @@
 import type { Backend, Discovery, LanClient, Scheduler, SecretStore } from '@nearside/link';
+import type { AppCache } from './app-cache';
 import type { AppLifecycle } from './app-lifecycle';
 import type { Database } from './database';
 import type { Device } from './device';
@@ -29,6 +30,7 @@ import type { Telephony } from './telephony';
 export interface PhoneServices {
   scheduler: Scheduler;
   database: Database;
+  appCache: AppCache;
   secrets: SecretStore;
   lan: LanClient;
   discovery: Discovery;

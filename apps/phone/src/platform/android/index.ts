@@ -1,5 +1,6 @@
 import type { Logger } from '@nearside/link';
 import type { AppServices } from '../app-services';
+import { createAppCache } from './app-cache';
 import { createAppLifecycle } from './app-lifecycle';
 import { createBackend } from './backend';
 import { createCamera } from './camera';
@@ -39,6 +40,7 @@ export function createAndroidServices(backendLogger: Logger): AppServices {
   return {
     scheduler: createScheduler(),
     database: createDatabase(),
+    appCache: createAppCache(),
     secrets: createSecretStore(),
     lan: createLanClient(),
     discovery: createDiscovery(),
