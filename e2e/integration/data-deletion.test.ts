@@ -56,3 +56,17 @@ it('removes a pairing whose key is missing', async () => {
   await phone.runtime.deleteMyData();
   expect(await phone.database.getAll('SELECT id FROM pairings')).toEqual([]);
 });
+
+it('clears the cache of decoded photos and picked files', async () => {
+  const { phone } = await startDevicesWithData();
+  await phone.runtime.deleteMyData();
+  expect(phone.appCache.counters.clearCount).toBe(1);
+});
+
+it('removes at the next start the history that an interrupted unpairing has left', async () => {
+  const { phone, pairingId, describePhone } = await startDevicesWithData();
+  vi.spyOn(phone.runtime.activity, 'removePairing').mockResolvedValue();
+  await phone.runtime.link.unpair(pairingId);
+  await phone.restart();
+  expect(await describePhone()).toMatchObject({ activityRowCount: 0 });
+});

@@ -61,6 +61,8 @@ export interface Activity {
   setActionHandler(kind: ActivityKind, handler: ActionHandler): void;
   runAction(entry: ActivityEntry, action: ActivityAction): Promise<void>;
   removePairing(pairingId: string): Promise<void>;
+  /** Removes the entries that an interrupted unpairing has left. */
+  removeAllExcept(pairingIds: string[]): Promise<void>;
   /** Empties `store`, for a wipe of the database. */
   clear(): void;
 }
@@ -78,6 +80,13 @@ export async function loadActivity(database: Database): Promise<Activity> {
     store.setState(({ entries }) => ({
       entries: entries.map((entry) => (entry.id === id ? getNextEntry(entry) : entry)),
     }));
+  }
+
+  async function removePairing(pairingId: string) {
+    store.setState(({ entries }) => ({
+      entries: entries.filter((entry) => entry.pairingId !== pairingId),
+    }));
+    await database.run('DELETE FROM activity WHERE pairing_id = ?', [pairingId]);
   }
 
   return {
@@ -107,11 +116,10 @@ export async function loadActivity(database: Database): Promise<Activity> {
       if (!handler) throw new Error(`activity kind "${entry.kind}" has no action handler`);
       await handler(entry, action);
     },
-    async removePairing(pairingId) {
-      store.setState(({ entries }) => ({
-        entries: entries.filter((entry) => entry.pairingId !== pairingId),
-      }));
-      await database.run('DELETE FROM activity WHERE pairing_id = ?', [pairingId]);
+    removePairing,
+    async removeAllExcept(pairingIds) {
+      const storedIds = new Set(store.getState().entries.map(({ pairingId }) => pairingId));
+      for (const id of storedIds) if (!pairingIds.includes(id)) await removePairing(id);
     },
     clear: () => store.setState({ entries: [] }),
   };

@@ -87,6 +87,7 @@ export async function startPhoneRuntime(services: PhoneServices) {
     },
   });
   storage.onWipe(activity.clear);
+  storage.onWipe(services.appCache.clear);
 
   const computerListeners: ((computer: Computer) => void)[] = [];
   const stopListeners: Unsubscribe[] = [modelRefresh.stop, backendUploads.stop];
@@ -146,6 +147,7 @@ export async function startPhoneRuntime(services: PhoneServices) {
     }),
   );
   await link.start();
+  await activity.removeAllExcept(link.store.getState().peers.map(({ pairingId }) => pairingId));
   if (dataDeletion.isInProgress()) {
     await dataDeletion.deleteData().catch((error) => logFailure(log, 'deletion.resume', error));
   }
