@@ -4,13 +4,13 @@ import {
   contentReleaseEvent,
   getContentRequest,
 } from '@nearside/protocol/features/transfer';
-import { runInBackground } from '../tasks/run-in-background';
 import type { Peer } from '../peer/types';
 import type { ObjectStore } from '../ports/backend';
 import type { Unsubscribe } from '../ports/scheduler';
 import { createChunkClient } from './chunk-client';
 import { forEachChunk, runWithTimeout } from './chunks';
 import type { ContentExchange } from './content-types';
+import { createObjectDeleter } from './object-deleter';
 import { createStreamId, getObjectKey, openStream, type Stream } from './stream';
 import type { ContentServices } from './types';
 
@@ -22,7 +22,8 @@ export function createContentProvider(
   peer: Peer,
   services: ContentServices,
 ): ContentExchange['provide'] {
-  const { scheduler, logger, cipher, lan } = services;
+  const { scheduler, cipher, lan } = services;
+  const deleteObject = createObjectDeleter(peer, scheduler);
   const releasesByStreamId = new Map<string, Unsubscribe>();
 
   function retain(streamId: string, free: Unsubscribe) {
@@ -60,11 +61,7 @@ export function createContentProvider(
         await objectStore.put(key, await stream.seal('chunk', offset, getChunk(bytes, offset)));
       });
     } finally {
-      retain(stream.id, () =>
-        keys.forEach((key) =>
-          runInBackground(logger, 'content.deleteObject', objectStore.delete(key)),
-        ),
-      );
+      retain(stream.id, () => keys.forEach((key) => deleteObject(objectStore, key)));
     }
     return prefix;
   }

@@ -10,6 +10,7 @@ import type { Route } from '../ports/channel';
 import type { ContentExchange } from './content-types';
 import type { JobRecord } from './job-record';
 import type { JobTable } from './job-table';
+import type { ObjectDeleter } from './object-deleter';
 import type { TransferServices } from './types';
 
 /** What the sending and the receiving half of the engine share. */
@@ -17,6 +18,7 @@ export interface JobContext extends TransferServices {
   peer: Peer;
   table: JobTable;
   content: ContentExchange;
+  deleteObject: ObjectDeleter;
   /** Bounds the chunks in flight over all of the peer's jobs. */
   chunkLimits: Record<Route, Limit>;
   /** Throws `unsupported` when no feature registered the job's kind. */

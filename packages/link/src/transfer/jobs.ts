@@ -17,6 +17,7 @@ import { canRetryJob, isFinalStatus, type JobRecord } from './job-record';
 import { createJobTable } from './job-table';
 import { watchJobTimeouts } from './job-timeouts';
 import type { KindHandlers, TransferJobs } from './job-types';
+import { createObjectDeleter } from './object-deleter';
 import { exchangeOutcomes } from './outcome-exchange';
 import { createReceiver } from './receiver';
 import { assertFileCount, createSender } from './sender';
@@ -42,6 +43,7 @@ export function createJobs(
     peer,
     table,
     content,
+    deleteObject: createObjectDeleter(peer, scheduler),
     chunkLimits: { lan: pLimit(MAX_CHUNKS_IN_FLIGHT), relay: pLimit(MAX_CHUNKS_IN_FLIGHT) },
     getKind(record) {
       const kind = kinds.get(record.kind);

@@ -6,7 +6,6 @@ import {
   type FileEntry,
   type TransferKind,
 } from '@nearside/protocol/features/transfer';
-import { runInBackground } from '../tasks/run-in-background';
 import type { ObjectStore } from '../ports/backend';
 import { createChunkClient } from './chunk-client';
 import { assertNotAborted, forEachChunk } from './chunks';
@@ -43,7 +42,7 @@ function createRelayUpload(
         { signal, timeoutMs: REQUEST_TIMEOUT_MS },
       );
     } finally {
-      runInBackground(context.logger, 'transfer.deleteObject', objectStore.delete(key));
+      context.deleteObject(objectStore, key);
     }
   };
 

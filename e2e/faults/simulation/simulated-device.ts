@@ -1,0 +1,60 @@
+import type { Scheduler } from '@nearside/link';
+import { SimulatedProcess } from './simulated-process';
+
+interface App {
+  stop(): Promise<void>;
+}
+
+/** A phone or computer, whose storage outlives each process of its app. */
+export class SimulatedDevice<RunningApp extends App> {
+  isDiskFull = false;
+  process: SimulatedProcess;
+  /** Null while the app is dead or starting. */
+  app: RunningApp | null = null;
+  private lastOperation: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly scheduler: Scheduler,
+    private readonly startApp: (process: SimulatedProcess) => Promise<RunningApp>,
+  ) {
+    this.process = new SimulatedProcess(scheduler);
+    this.process.kill();
+  }
+
+  /** Starts the app unless it runs. A full disk or a kill can prevent the start. */
+  start(): Promise<unknown> {
+    return this.enqueue(async () => {
+      if (this.process.isAlive) return;
+      const process = (this.process = new SimulatedProcess(this.scheduler));
+      try {
+        const app = await this.startApp(process);
+        if (!process.isAlive) return await app.stop();
+        this.app = app;
+        process.onKill(() => this.disposeApp(app));
+      } catch (error) {
+        const isExpected = this.isDiskFull || !process.isAlive;
+        process.kill();
+        if (!isExpected) throw error;
+      }
+    });
+  }
+
+  /** Ends the app in order, as when its user quits. */
+  async stop(): Promise<void> {
+    const { app } = this;
+    this.app = null;
+    await app?.stop();
+  }
+
+  /** Frees the dead app's listeners. Nothing that it does meanwhile has any effect. */
+  private disposeApp(app: RunningApp): void {
+    this.app = null;
+    void this.enqueue(() => app.stop().catch(() => {}));
+  }
+
+  private enqueue(operation: () => Promise<unknown>): Promise<unknown> {
+    const result = this.lastOperation.then(operation);
+    this.lastOperation = result.catch(() => {});
+    return result;
+  }
+}
