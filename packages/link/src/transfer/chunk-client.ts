@@ -1,15 +1,26 @@
-import { formatEndpoint, LinkError, SECOND_MS, type Endpoint } from '@nearside/protocol';
-import { CHUNK_PATH_PREFIX } from '@nearside/protocol/features/transfer';
+import {
+  encodeBase64,
+  formatEndpoint,
+  LinkError,
+  MINUTE_MS,
+  SECOND_MS,
+  type Endpoint,
+} from '@nearside/protocol';
+import { CHUNK_PATH_PREFIX, UPLOAD_PROOF_HEADER } from '@nearside/protocol/features/transfer';
 import type { HttpResponse, LanClient } from '../ports/lan';
 import type { Scheduler } from '../ports/scheduler';
 import { STREAM_CLOSED_STATUS } from './chunk-server';
 import { assertNotAborted, waitForDelay } from './chunks';
 import type { ChunkReader, ChunkWriter, Stream } from './stream';
 
-const REQUEST_TIMEOUT_MS = 60 * SECOND_MS;
+/** Lets a job's chunks in flight arrive at 0.5 Mbit/s. */
+const REQUEST_TIMEOUT_MS = 2 * MINUTE_MS;
 const FIRST_RETRY_DELAY_MS = 100;
 const MAX_RETRY_DELAY_MS = 5 * SECOND_MS;
+const NO_BYTES = new Uint8Array(0);
 const HEADERS = { 'Content-Type': 'application/octet-stream' };
+
+type Headers = Record<string, string>;
 
 export interface ChunkClientOptions {
   client: Pick<LanClient, 'post'>;
@@ -41,13 +52,17 @@ export function createChunkClient({
   signal.addEventListener('abort', () => controller.abort());
 
   /** Resolves to null after a network failure or a timeout. */
-  async function post(offset: number, body: Uint8Array): Promise<HttpResponse | null> {
+  async function post(
+    offset: number,
+    body: Uint8Array,
+    headers: Headers,
+  ): Promise<HttpResponse | null> {
     if (controller.signal.aborted) controller = new AbortController();
     const cancelTimer = scheduler.schedule(REQUEST_TIMEOUT_MS, () => controller.abort());
     try {
       return await client.post({
         url: `${streamUrl}/${offset}`,
-        headers: HEADERS,
+        headers,
         body,
         signal: controller.signal,
       });
@@ -58,14 +73,18 @@ export function createChunkClient({
     }
   }
 
-  async function postChunk(offset: number, body: Uint8Array): Promise<Uint8Array> {
+  async function postChunk(
+    offset: number,
+    body: Uint8Array,
+    headers: Headers,
+  ): Promise<Uint8Array> {
     for (
       let delayMs = FIRST_RETRY_DELAY_MS;
       ;
       delayMs = Math.min(delayMs * 2, MAX_RETRY_DELAY_MS)
     ) {
       assertNotAborted(signal);
-      const response = await post(offset, body);
+      const response = await post(offset, body, headers);
       if (response?.status === 200) return response.body;
       if (response?.status === STREAM_CLOSED_STATUS) {
         throw new LinkError('offline', 'the desktop closed the stream');
@@ -76,11 +95,17 @@ export function createChunkClient({
 
   return {
     async download(offset) {
-      const proof = await stream.seal('read', offset, new Uint8Array(0));
-      return stream.open('chunk', offset, await postChunk(offset, proof));
+      const proof = await stream.seal('read', offset, NO_BYTES);
+      const sealed = await postChunk(offset, proof, HEADERS);
+      const bytes = await stream.open('chunk', offset, sealed);
+      stream.releaseBytes(sealed);
+      return bytes;
     },
     async upload(offset, bytes) {
-      await postChunk(offset, await stream.seal('chunk', offset, bytes));
+      const sealed = await stream.seal('chunk', offset, bytes);
+      const proof = encodeBase64(await stream.seal('write', offset, NO_BYTES));
+      await postChunk(offset, sealed, { ...HEADERS, [UPLOAD_PROOF_HEADER]: proof });
+      stream.releaseBytes(sealed);
     },
   };
 }

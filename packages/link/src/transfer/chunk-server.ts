@@ -1,4 +1,4 @@
-import { CHUNK_BYTES } from '@nearside/protocol/features/transfer';
+import { JOB_CHUNK_BYTES } from '@nearside/protocol/features/transfer';
 import type { HttpResponse } from '../ports/lan';
 import type { Unsubscribe } from '../ports/scheduler';
 import { CIPHER_OVERHEAD_BYTES } from './cipher';
@@ -10,6 +10,8 @@ const NO_BYTES = new Uint8Array(0);
 /** What the listener does with one request for an open stream. */
 export interface ChunkRoute {
   maxBodyBytes: number;
+  /** Resolves to true when `proof` shows that the client holds the stream's key. */
+  verifyUploadProof(proof: Uint8Array): Promise<boolean>;
   /** Calls `onAuthenticated` once `body` has proved that the client holds the stream's key. */
   respond(body: Uint8Array, onAuthenticated: () => void): Promise<HttpResponse>;
 }
@@ -23,6 +25,7 @@ export interface ChunkServer {
 }
 
 interface StreamHandler {
+  stream: Stream;
   maxBodyBytes: number;
   authenticate(offset: number, body: Uint8Array): Promise<Uint8Array>;
   process(offset: number, plaintext: Uint8Array): Promise<Uint8Array>;
@@ -31,7 +34,8 @@ interface StreamHandler {
 export function createChunkServer(): ChunkServer {
   const handlers = new Map<string, StreamHandler>();
 
-  function addHandler(streamId: string, handler: StreamHandler): Unsubscribe {
+  function addHandler(handler: StreamHandler): Unsubscribe {
+    const streamId = handler.stream.id;
     handlers.set(streamId, handler);
     return () => {
       if (handlers.get(streamId) === handler) handlers.delete(streamId);
@@ -40,15 +44,17 @@ export function createChunkServer(): ChunkServer {
 
   return {
     serveDownloads: (stream, readChunk) =>
-      addHandler(stream.id, {
+      addHandler({
+        stream,
         maxBodyBytes: CIPHER_OVERHEAD_BYTES,
         authenticate: (offset, body) => stream.open('read', offset, body),
         process: async (offset) => stream.seal('chunk', offset, await readChunk(offset)),
       }),
 
     acceptUploads: (stream, writeChunk) =>
-      addHandler(stream.id, {
-        maxBodyBytes: CHUNK_BYTES + CIPHER_OVERHEAD_BYTES,
+      addHandler({
+        stream,
+        maxBodyBytes: JOB_CHUNK_BYTES.lan + CIPHER_OVERHEAD_BYTES,
         authenticate: (offset, body) => stream.open('chunk', offset, body),
         process: (offset, bytes) => writeChunk(offset, bytes).then(() => NO_BYTES),
       }),
@@ -59,6 +65,11 @@ export function createChunkServer(): ChunkServer {
       const offset = Number(offsetText);
       return {
         maxBodyBytes: handler.maxBodyBytes,
+        verifyUploadProof: (proof) =>
+          handler.stream.open('write', offset, proof).then(
+            () => true,
+            () => false,
+          ),
         async respond(body, onAuthenticated) {
           const plaintext = await handler.authenticate(offset, body).catch(() => null);
           if (!plaintext) return { status: 403, body: NO_BYTES };

@@ -1,9 +1,16 @@
 import { LinkError } from '@nearside/protocol';
-import { CHUNK_BYTES } from '@nearside/protocol/features/transfer';
+import { CHUNK_BYTES, JOB_CHUNKS_IN_FLIGHT } from '@nearside/protocol/features/transfer';
+import pLimit, { type Limit } from 'p-limit';
+import type { Route } from '../ports/channel';
 import type { Scheduler } from '../ports/scheduler';
+import type { ChunkWriter } from './stream';
 
 /** Enough to keep a fast network busy, and few enough that events do not queue behind chunks. */
 export const MAX_CHUNKS_IN_FLIGHT = 4;
+
+export function createChunkLimits(): Record<Route, Limit> {
+  return { lan: pLimit(JOB_CHUNKS_IN_FLIGHT.lan), relay: pLimit(JOB_CHUNKS_IN_FLIGHT.relay) };
+}
 
 export function assertNotAborted(signal: AbortSignal): void {
   if (signal.aborted) throw new LinkError('cancelled', 'the transfer was aborted');
@@ -59,13 +66,14 @@ export async function forEachChunk(
   end: number,
   signal: AbortSignal,
   moveChunk: (offset: number) => Promise<void>,
+  chunkBytes = CHUNK_BYTES,
 ): Promise<void> {
   let nextOffset = start;
   async function runWorker() {
     while (nextOffset < end) {
       assertNotAborted(signal);
       const offset = nextOffset;
-      nextOffset += CHUNK_BYTES;
+      nextOffset += chunkBytes;
       await moveChunk(offset);
     }
   }
@@ -74,6 +82,19 @@ export async function forEachChunk(
   } finally {
     nextOffset = end;
   }
+}
+
+/** Passes a job's chunk of either size to `writeChunk`, in parts of at most `CHUNK_BYTES`. */
+export async function writeInParts(
+  offset: number,
+  bytes: Uint8Array,
+  writeChunk: ChunkWriter,
+): Promise<void> {
+  const partCount = Math.max(1, Math.ceil(bytes.length / CHUNK_BYTES));
+  const starts = Array.from({ length: partCount }, (_, index) => index * CHUNK_BYTES);
+  await Promise.all(
+    starts.map((start) => writeChunk(offset + start, bytes.subarray(start, start + CHUNK_BYTES))),
+  );
 }
 
 export function concatenateBytes(parts: Uint8Array[]): Uint8Array {

@@ -14,4 +14,6 @@ export interface CipherKey {
 /** The platform's native AES-256-GCM. All binary content uses it. */
 export interface Cipher {
   importKey(key: Uint8Array): Promise<CipherKey>;
+  /** Frees a buffer that only the caller refers to, where garbage collection would cost more. */
+  releaseBytes?(bytes: Uint8Array): void;
 }

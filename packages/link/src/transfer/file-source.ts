@@ -1,4 +1,5 @@
 import { LinkError } from '@nearside/protocol';
+import { CHUNK_BYTES } from '@nearside/protocol/features/transfer';
 import { concatenateBytes } from './chunks';
 import type { FileStorage, SourceFile } from './file-storage';
 import { createLayout, type Segment } from './layout';
@@ -8,7 +9,11 @@ import type { ChunkReader } from './stream';
  * Reads chunks of `files`. A file's last bytes are released only while its size and modification
  * time still equal the offer's, so the receiver never completes a mixture of two versions.
  */
-export function createFileSource(files: SourceFile[], storage: FileStorage): ChunkReader {
+export function createFileSource(
+  files: SourceFile[],
+  storage: FileStorage,
+  chunkBytes = CHUNK_BYTES,
+): ChunkReader {
   const layout = createLayout(files);
 
   async function readSegment({ file, fileIndex, fileOffset, length }: Segment<SourceFile>) {
@@ -27,7 +32,8 @@ export function createFileSource(files: SourceFile[], storage: FileStorage): Chu
   return async (offset) => {
     const parts: Uint8Array[] = [];
     // One at a time: a chunk can span thousands of tiny files.
-    for (const segment of layout.listSegments(offset)) parts.push(await readSegment(segment));
+    for (const segment of layout.listSegments(offset, chunkBytes))
+      parts.push(await readSegment(segment));
     return concatenateBytes(parts);
   };
 }

@@ -18,7 +18,7 @@ export interface Layout<File> {
   /** Counts the files that end at or before `offset`. */
   countCompleteFiles(offset: number): number;
   /** Throws `invalid_request` unless `offset` is below `totalBytes`. */
-  listSegments(offset: number): Segment<File>[];
+  listSegments(offset: number, chunkBytes?: number): Segment<File>[];
 }
 
 export function createLayout<File extends Pick<FileEntry, 'size'>>(files: File[]): Layout<File> {
@@ -37,11 +37,11 @@ export function createLayout<File extends Pick<FileEntry, 'size'>>(files: File[]
     return low;
   }
 
-  function listSegments(offset: number): Segment<File>[] {
+  function listSegments(offset: number, chunkBytes = CHUNK_BYTES): Segment<File>[] {
     if (offset >= totalBytes) {
       throw new LinkError('invalid_request', `offset ${offset} is not below ${totalBytes}`);
     }
-    const chunkEnd = Math.min(offset + CHUNK_BYTES, totalBytes);
+    const chunkEnd = Math.min(offset + chunkBytes, totalBytes);
     const firstIndex = countCompleteFiles(offset);
     return files
       .slice(firstIndex, countCompleteFiles(chunkEnd - 1) + 1)

@@ -11,8 +11,8 @@ import { CIPHER_KEY_BYTES, type Cipher } from './cipher';
 
 const STREAM_ID_BYTES = 16;
 
-/** A `chunk` carries content; a `read` is the empty body that authenticates a download. */
-type Purpose = 'chunk' | 'read';
+/** A `chunk` carries content; a `read` or a `write` is empty, and authenticates a request. */
+type Purpose = 'chunk' | 'read' | 'write';
 
 /** Encrypts the chunks of one ticket, each bound to the stream id and its offset. */
 export interface Stream {
@@ -20,6 +20,8 @@ export interface Stream {
   seal(purpose: Purpose, offset: number, bytes: Uint8Array): Promise<Uint8Array>;
   /** Rejects with `transfer_corrupt`. */
   open(purpose: Purpose, offset: number, sealed: Uint8Array): Promise<Uint8Array>;
+  /** Declares that nothing refers to `bytes` any more. It may be empty afterwards. */
+  releaseBytes(bytes: Uint8Array): void;
 }
 
 export type ChunkReader = (offset: number) => Promise<Uint8Array>;
@@ -44,6 +46,7 @@ export async function openStream(cipher: Cipher, ticket: StreamTicket): Promise<
 
   return {
     id: ticket.streamId,
+    releaseBytes: (bytes) => cipher.releaseBytes?.(bytes),
     seal: (purpose, offset, bytes) => key.seal(bytes, getAdditionalData(purpose, offset)),
     open: (purpose, offset, sealed) =>
       key.open(sealed, getAdditionalData(purpose, offset)).catch((cause: unknown) => {
@@ -51,5 +54,17 @@ export async function openStream(cipher: Cipher, ticket: StreamTicket): Promise<
           cause,
         });
       }),
+  };
+}
+
+/** Returns `stream` for a sender that has no further use for a chunk once it is sealed. */
+export function releaseAfterSealing(stream: Stream): Stream {
+  return {
+    ...stream,
+    async seal(purpose, offset, bytes) {
+      const sealed = await stream.seal(purpose, offset, bytes);
+      stream.releaseBytes(bytes);
+      return sealed;
+    },
   };
 }

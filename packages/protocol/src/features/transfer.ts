@@ -13,6 +13,10 @@ import { KB, MAX_LAN_FILE_BYTES, MAX_RELAY_FILE_BYTES, MB, MINUTE_MS } from '../
 export const CHUNK_BYTES = 512 * KB;
 /** The chunk size of a job on each route. On the LAN, the cost of each request limits the speed. */
 export const JOB_CHUNK_BYTES = { lan: 4 * CHUNK_BYTES, relay: CHUNK_BYTES };
+/** Bounds all of one peer's jobs together. */
+export const JOB_CHUNKS_IN_FLIGHT = { lan: 3, relay: 4 };
+/** Authenticates an upload's connection before its body, which a slow network delays. */
+export const UPLOAD_PROOF_HEADER = 'nearside-proof';
 /** Followed by `<stream id>/<offset>` on the desktop's LAN listener. */
 export const CHUNK_PATH_PREFIX = '/chunks/';
 export const MAX_JOB_FILE_COUNT = 20_000;

@@ -9,10 +9,11 @@ import {
   type FileStorage,
   type Transfers,
 } from '@nearside/link/transfer';
-import { CHUNK_PATH_PREFIX } from '@nearside/protocol/features/transfer';
+import { CHUNK_PATH_PREFIX, UPLOAD_PROOF_HEADER } from '@nearside/protocol/features/transfer';
 import { readBody } from '../http/body';
 import { createJobRepository } from './job-repository';
 import { nodeCipher } from './node-cipher';
+import { releaseBytes } from './release-bytes';
 import { getFileVersion, readFileRange } from './source-files';
 import { createStagingArea, listStagingAreaIds } from './staging-area';
 
@@ -83,16 +84,21 @@ export function createTransferHost({
         response.writeHead(STREAM_CLOSED_STATUS).end();
         return;
       }
-      const { status, body } = await route.respond(
-        await readBody(request, route.maxBodyBytes),
-        onAuthenticated,
-      );
+      const proof = request.headers[UPLOAD_PROOF_HEADER];
+      if (
+        typeof proof === 'string' &&
+        (await route.verifyUploadProof(Buffer.from(proof, 'base64')))
+      )
+        onAuthenticated();
+      const requestBody = await readBody(request, route.maxBodyBytes);
+      const { status, body } = await route.respond(requestBody, onAuthenticated);
+      releaseBytes(requestBody);
       response
         .writeHead(status, {
           'Content-Type': 'application/octet-stream',
           'Content-Length': body.length,
         })
-        .end(body);
+        .end(body, () => releaseBytes(body));
     },
   };
 }
