@@ -1,19 +1,19 @@
 import type { Peer } from '@nearside/link';
 import type { FeatureId } from '@nearside/protocol';
 import type { ComponentType } from 'react';
-import { IncomingFileSheet } from './files/IncomingFileSheet';
-import { SendFilesAction } from './files/SendFilesAction';
-import { ShareSheet } from './files/ShareSheet';
-import { ScreenConsentSheet } from './screen/ScreenConsentSheet';
-import { AppsDisclosure, ScreenDisclosure } from './screen/ScreenDisclosures';
-import { SharingBanner } from './screen/SharingBanner';
-import { ExcludedAppsRow } from './notifications/ExcludedAppsRow';
-import { PartialAccessBanner } from './photos/PartialAccessBanner';
-import { RingingSheet } from './ring/RingingSheet';
 import { ReaderDisclosure } from './a11y/ReaderDisclosure';
 import { ReadingBanner } from './a11y/ReadingBanner';
 import { SendClipboardAction } from './clipboard/SendClipboardAction';
+import { IncomingFileSheet } from './files/IncomingFileSheet';
+import { SendFilesAction } from './files/SendFilesAction';
+import { ShareSheet } from './files/ShareSheet';
 import { IncomingLinkSheet } from './links/IncomingLinkSheet';
+import { ExcludedAppsRow } from './notifications/ExcludedAppsRow';
+import { PartialAccessBanner } from './photos/PartialAccessBanner';
+import { RingingSheet } from './ring/RingingSheet';
+import { ScreenConsentSheet } from './screen/ScreenConsentSheet';
+import { AppsDisclosure, ScreenDisclosure } from './screen/ScreenDisclosures';
+import { SharingBanner } from './screen/SharingBanner';
 
 export interface QuickActionProps {
   /** The computer that Home shows. */
@@ -37,8 +37,11 @@ export const ROOT_OVERLAYS: ComponentType[] = [
   RingingSheet,
 ];
 
-/** Shown on Home above the computer's card. Each renders a `Banner` or null. */
-export const HOME_BANNERS: ComponentType[] = [ReadingBanner, SharingBanner, PartialAccessBanner];
+/** Sessions in progress, shown on Home above the computer's card. Each renders a `Banner` or null. */
+export const HOME_BANNERS: ComponentType[] = [ReadingBanner, SharingBanner];
+
+/** Lasting conditions, shown on Home below the quick actions. Each renders a `Banner` or null. */
+export const HOME_NOTICES: ComponentType[] = [PartialAccessBanner];
 
 /** Shown on Home below the computer's card. Each renders a `QuickAction` or null. */
 export const QUICK_ACTIONS: ComponentType<QuickActionProps>[] = [

@@ -17,8 +17,6 @@ export const FONTS = {
   ...Ionicons.font,
 };
 
-export const MAX_FONT_SCALE = 2;
-
 export function getTextStyle(name: TypeStyleName): TextStyle {
   const { family, weight, size, lineHeight, letterSpacing } = TYPE_STYLES[name];
   return {

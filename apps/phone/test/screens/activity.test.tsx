@@ -5,18 +5,22 @@ import { pressButton } from '../support/gestures';
 
 const FAILED = { status: 'failed', error: 'unavailable', actions: ['retry'] };
 
+const createEntry = (overrides) => ({
+  id: 'entry',
+  kind: 'photo',
+  direction: 'toPc',
+  title: 'IMG_1.jpg',
+  status: 'done',
+  createdAt: Date.now(),
+  ...overrides,
+});
+
 async function startActivity(...entries) {
   const { runtime, pairingId } = await startPairedApp({ route: '/activity' });
-  const defaults = {
-    pairingId,
-    kind: 'photo',
-    direction: 'toPc',
-    title: 'IMG_1.jpg',
-    status: 'done',
-    createdAt: Date.now(),
-  };
   for (const [index, entry] of entries.entries()) {
-    await act(() => runtime.activity.save({ ...defaults, id: `entry-${index}`, ...entry }));
+    await act(() =>
+      runtime.activity.save(createEntry({ id: `entry-${index}`, pairingId, ...entry })),
+    );
   }
   return runtime.activity;
 }
@@ -58,4 +62,15 @@ it('says why a retry was refused', async () => {
   await pressButton(/IMG_1\.jpg/);
 
   expect(await screen.findByText('Not connected')).toBeOnTheScreen();
+});
+
+it('names the computer of an entry when several are paired', async () => {
+  const { runtime, computers } = await startPairedApp({
+    route: '/activity',
+    computerNames: ['Studio PC', 'Laptop'],
+  });
+
+  await act(() => runtime.activity.save(createEntry({ pairingId: computers[1].pairingId })));
+
+  expect(screen.getByText('Done · To Laptop')).toBeOnTheScreen();
 });

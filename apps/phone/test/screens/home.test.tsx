@@ -68,3 +68,20 @@ it('asks for the missing permission of an enabled feature', async () => {
 
   await waitFor(() => expect(screen.queryByText('Needs permission: SMS')).toBeNull());
 });
+
+it('names the likely cause while offline', async () => {
+  const { phone } = await startPairedApp();
+
+  act(() => phone.network.setConnection('none'));
+
+  expect(await screen.findByText('No network')).toBeOnTheScreen();
+});
+
+it('says why a quick action is disabled when its feature is off', async () => {
+  await startPairedApp();
+
+  fireEvent.press(getToggle(/^Files/));
+
+  const action = await screen.findByRole('button', { name: 'Send files, Turned off below' });
+  expect(action).toBeDisabled();
+});

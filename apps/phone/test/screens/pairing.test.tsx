@@ -4,7 +4,7 @@ import { LinkError } from '@nearside/protocol';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { startUnpairedApp } from '../support/app';
 import { createBackend } from '../support/backend';
-import { pressButton } from '../support/gestures';
+import { pressButton, pressHardwareBack } from '../support/gestures';
 
 async function scanFreshCode(options) {
   const devices = await startUnpairedApp(options);
@@ -101,4 +101,13 @@ it('falls back to manual entry when the camera prompt is denied', async () => {
 
   expect(await screen.findByText('Camera access is off')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Connect' })).toBeOnTheScreen();
+});
+
+it('returns from manual entry to the scanner on hardware Back', async () => {
+  await startUnpairedApp({ route: '/pair' });
+  await pressButton('Enter code manually');
+
+  pressHardwareBack();
+
+  expect(screen.getByRole('heading', { name: 'Scan the code' })).toBeOnTheScreen();
 });

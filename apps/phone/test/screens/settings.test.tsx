@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { startPairedApp, startUnpairedApp } from '../support/app';
+import licenses from '../../assets/licenses.json';
+import { renderApp, startPairedApp, startUnpairedApp } from '../support/app';
 import { createBackend } from '../support/backend';
 import { pressButton } from '../support/gestures';
 
@@ -54,7 +55,29 @@ it('turns the relay on from "Why can’t I connect?"', async () => {
   expect(runtime.settings.store.getState().isRelayAllowed).toBe(true);
 });
 
+it('shows a licence from About', async () => {
+  await startUnpairedApp({ route: '/about' });
+  const [license] = licenses;
+
+  await pressButton('Open-source licences');
+  await pressButton(`${license.name}, ${license.license}`);
+
+  expect(screen.getByText(license.text)).toBeOnTheScreen();
+});
+
 describe('feedback', () => {
+  it('keeps its draft when the process restarts', async () => {
+    const { phone, runtime } = await startFeedback(createBackend());
+    typeFeedback('Pin conversations');
+    await waitFor(() => expect(runtime.feedbackDraft.store.getState().body).not.toBe(''));
+
+    screen.unmount();
+    await phone.restart();
+    await renderApp(phone, '/feedback');
+
+    expect(screen.getByDisplayValue('Pin conversations')).toBeOnTheScreen();
+  });
+
   it('sends the log as it was previewed', async () => {
     const submitFeedback = jest.fn(async () => {});
     const { runtime } = await startFeedback(createBackend({ submitFeedback }));

@@ -1,4 +1,8 @@
 import { configure } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+// Makes `Animated` jump to its end values, so that no frame of a toast renders outside `act`.
+Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
 
 // expo-router's test utilities install Reanimated's mock, which lacks what the bottom sheet needs.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));

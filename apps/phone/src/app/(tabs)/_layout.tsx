@@ -2,6 +2,7 @@ import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { useWindowDimensions } from 'react-native';
 import { TabBar, TABS } from '../../components/shell/TabBar';
+import { TabScene } from '../../components/shell/TabScene';
 import { useSetting } from '../../hooks/use-settings';
 import { usePalette } from '../../theme';
 
@@ -15,6 +16,7 @@ export default function TabsLayout() {
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} isRail={isRail} />}
+      screenLayout={({ children }) => <TabScene isRail={isRail}>{children}</TabScene>}
       screenOptions={{ headerShown: false, sceneStyle, tabBarPosition: isRail ? 'left' : 'bottom' }}
     >
       {TABS.map(({ name }) => (

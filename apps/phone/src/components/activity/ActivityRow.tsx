@@ -4,15 +4,18 @@ import { View } from 'react-native';
 import { useAction } from '../../hooks/use-action';
 import { useRuntime } from '../../hooks/use-runtime';
 import type { ActivityAction, ActivityEntry } from '../../runtime/activity';
-import { defineStyles, RADII, SPACING, TONE_COLORS } from '../../theme';
-import { AppText, Button, IconTile, ProgressBar, Touchable } from '../ui';
+import { defineStyles, RADII, ROW_TEXT_MIN_WIDTH, SPACING, TONE_COLORS } from '../../theme';
+import { AppText, Button, CardSegment, Icon, IconTile, ProgressBar, Touchable } from '../ui';
 import {
-  ACTION_LABELS,
   describeEntry,
   describeProgress,
-  KIND_TEXTS,
+  getEntryTitle,
+  KIND_ICONS,
   STATUS_TEXTS,
 } from './activity-texts';
+import { useComputerLabel } from './use-computer-label';
+
+const TAP_HINTS = { retry: 'Tries again', open: 'Opens it' };
 
 interface ActivityRowProps {
   entry: ActivityEntry;
@@ -26,79 +29,91 @@ export function ActivityRow({ entry, isFirstOfDay, isLastOfDay }: ActivityRowPro
   const { activity } = useRuntime();
   const runAction = useAction((action: ActivityAction) => activity.runAction(entry, action));
   const tapAction = entry.actions?.find((action) => action !== 'cancel');
-  const buttonAction = entry.actions?.find((action) => action === 'cancel');
+  const canCancel = entry.actions?.includes('cancel');
+  const isTransferring = entry.status === 'transferring';
 
   return (
-    <View
-      role="listitem"
-      style={[styles.row, isFirstOfDay && styles.first, isLastOfDay && styles.last]}
-    >
+    <CardSegment role="listitem" isFirst={isFirstOfDay} isLast={isLastOfDay}>
       {tapAction ? (
-        <Touchable feedback="tint" onPress={() => runAction.run(tapAction)} style={styles.content}>
-          <EntrySummary entry={entry} tapLabel={ACTION_LABELS[tapAction]} />
+        <Touchable
+          feedback="tint"
+          accessibilityHint={TAP_HINTS[tapAction]}
+          onPress={() => runAction.run(tapAction)}
+          style={styles.summary}
+        >
+          <EntrySummary entry={entry} tapAction={tapAction} />
         </Touchable>
       ) : (
-        <View accessible style={styles.content}>
+        <View accessible style={styles.summary}>
           <EntrySummary entry={entry} />
         </View>
       )}
-      {(entry.status === 'transferring' || buttonAction) && (
+      {(isTransferring || canCancel) && (
         <View style={styles.footer}>
-          <View style={styles.progress}>
-            {entry.status === 'transferring' && (
-              <>
-                <ProgressBar key={entry.id} label={entry.title} progress={entry.progress ?? 0} />
-                <AppText variant="label" color="textSecondary" style={styles.progressText}>
-                  {describeProgress(entry)}
-                </AppText>
-              </>
-            )}
-          </View>
-          {buttonAction && (
+          {isTransferring && (
+            <View style={styles.progress}>
+              <ProgressBar key={entry.id} label={entry.title} progress={entry.progress ?? 0} />
+              <AppText variant="label" color="textSecondary" style={styles.progressText}>
+                {describeProgress(entry)}
+              </AppText>
+            </View>
+          )}
+          {canCancel && (
             <Button
               isCompact
               variant="secondary"
-              label={ACTION_LABELS.cancel}
-              accessibleName={`${ACTION_LABELS.cancel} ${entry.title}`}
-              onPress={() => runAction.run(buttonAction)}
+              label="Cancel"
+              accessibleName={`Cancel ${entry.title}`}
+              onPress={() => runAction.run('cancel')}
             />
           )}
         </View>
       )}
-    </View>
+    </CardSegment>
   );
 }
 
-function EntrySummary({ entry, tapLabel }: { entry: ActivityEntry; tapLabel?: string }) {
+function EntrySummary({ entry, tapAction }: { entry: ActivityEntry; tapAction?: ActivityAction }) {
   const styles = useStyles();
+  const computerLabel = useComputerLabel(entry.pairingId);
   const { label, tone } = STATUS_TEXTS[entry.status];
+  const statusColor = TONE_COLORS[tone].foreground;
+  const errorText = entry.error && entry.status !== 'cancelled' ? getErrorText(entry.error) : null;
   return (
     <>
-      <IconTile name={KIND_TEXTS[entry.kind].icon} tone={tone === 'success' ? 'accent' : tone} />
+      <IconTile name={KIND_ICONS[entry.kind]} tone={tone === 'success' ? 'accent' : tone} />
       <View style={styles.texts}>
-        <AppText variant="strong" numberOfLines={2}>
-          {entry.title}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {describeEntry(entry)}
-        </AppText>
-        {entry.error && entry.status !== 'cancelled' && (
-          <AppText variant="caption" color={TONE_COLORS[tone].foreground}>
-            {getErrorText(entry.error)}
+        <View style={styles.line}>
+          <AppText variant="strong" numberOfLines={2} style={styles.mainText}>
+            {getEntryTitle(entry)}
           </AppText>
-        )}
-      </View>
-      <View style={styles.trailing}>
-        <AppText variant="label" color={TONE_COLORS[tone].foreground}>
-          {label}
-        </AppText>
-        <AppText variant="mono" color="textTertiary">
-          {formatClockTime(entry.createdAt)}
-        </AppText>
-        {tapLabel && (
-          <AppText variant="label" color="accent" style={styles.tapLabel}>
-            {tapLabel}
+          <AppText variant="mono" color="textTertiary" style={styles.time}>
+            {formatClockTime(entry.createdAt)}
           </AppText>
+        </View>
+        <View style={styles.line}>
+          <AppText variant="caption" color="textSecondary" style={styles.mainText}>
+            <AppText variant="label" color={statusColor} style={styles.status}>
+              {label}
+            </AppText>
+            {` · ${describeEntry(entry, computerLabel)}`}
+          </AppText>
+          {tapAction === 'open' && <Icon name="open-outline" size={18} color="accent" />}
+        </View>
+        {(errorText !== null || tapAction === 'retry') && (
+          <View style={[styles.line, styles.failure]}>
+            <AppText variant="caption" color={statusColor} style={styles.mainText}>
+              {errorText}
+            </AppText>
+            {tapAction === 'retry' && (
+              <View style={styles.retry}>
+                <Icon name="refresh" size={14} color="accent" />
+                <AppText variant="label" color="accent">
+                  Retry
+                </AppText>
+              </View>
+            )}
+          </View>
         )}
       </View>
     </>
@@ -106,32 +121,32 @@ function EntrySummary({ entry, tapLabel }: { entry: ActivityEntry; tapLabel?: st
 }
 
 const useStyles = defineStyles((palette) => ({
-  row: {
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: palette.hairline,
-    backgroundColor: palette.card,
-  },
-  first: { borderTopWidth: 1, borderTopLeftRadius: RADII.lg, borderTopRightRadius: RADII.lg },
-  last: { borderBottomLeftRadius: RADII.lg, borderBottomRightRadius: RADII.lg },
-  content: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md },
+  summary: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md },
   texts: { flex: 1, gap: 1 },
-  trailing: { maxWidth: '35%', alignItems: 'flex-end', gap: SPACING.xs, paddingTop: 2 },
-  tapLabel: {
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  mainText: { flexGrow: 1, flexShrink: 1, flexBasis: ROW_TEXT_MIN_WIDTH },
+  time: { marginTop: 2 },
+  status: { fontSize: 13, lineHeight: 18 },
+  failure: { alignItems: 'center', rowGap: SPACING.xs, marginTop: 2 },
+  retry: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
+    paddingVertical: 6,
     borderRadius: RADII.pill,
     backgroundColor: palette.accentSoft,
   },
   footer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.md,
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
     marginTop: -SPACING.xs,
     paddingHorizontal: SPACING.md,
     paddingBottom: SPACING.sm,
   },
-  progress: { flex: 1, gap: 6 },
+  progress: { flexGrow: 1, flexShrink: 1, flexBasis: 200, gap: 6 },
   progressText: { fontVariant: ['tabular-nums'] },
 }));

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useNow } from '../../hooks/use-now';
 import { useRuntime } from '../../hooks/use-runtime';
 import { SPACING } from '../../theme';
+import { TransferIllustration } from '../illustrations/TransferIllustration';
 import { EmptyState, ListScreen, SectionLabel } from '../ui';
 import { ActivityRow } from './ActivityRow';
 import { groupByDay, type ActivityListItem } from './group-by-day';
@@ -22,7 +23,7 @@ export function ActivityScreen() {
   );
 }
 
-function renderItem({ item }: { item: ActivityListItem }) {
+function renderItem({ item, index }: { item: ActivityListItem; index: number }) {
   if (item.type === 'entry') {
     return (
       <ActivityRow
@@ -33,7 +34,7 @@ function renderItem({ item }: { item: ActivityListItem }) {
     );
   }
   return (
-    <View style={styles.day}>
+    <View style={[styles.day, index > 0 && styles.laterDay]}>
       <SectionLabel>{item.label}</SectionLabel>
     </View>
   );
@@ -43,7 +44,7 @@ function NoActivity() {
   return (
     <View style={styles.empty}>
       <EmptyState
-        icon="swap-horizontal"
+        icon={<TransferIllustration />}
         title="Nothing transferred yet"
         message="Send a text or drop a file from your computer, and it shows up here."
       />
@@ -52,6 +53,7 @@ function NoActivity() {
 }
 
 const styles = StyleSheet.create({
-  day: { paddingVertical: SPACING.sm },
-  empty: { paddingTop: 96 },
+  day: { paddingBottom: SPACING.sm },
+  laterDay: { paddingTop: SPACING.md },
+  empty: { paddingTop: SPACING.xl * 2 },
 });

@@ -1,24 +1,16 @@
 import { formatBytes, formatDuration } from '@nearside/design';
 import { SECOND_MS } from '@nearside/protocol';
-import type {
-  ActivityAction,
-  ActivityEntry,
-  ActivityKind,
-  ActivityStatus,
-} from '../../runtime/activity';
+import type { ActivityEntry, ActivityKind, ActivityStatus } from '../../runtime/activity';
 import type { Tone } from '../../theme';
 import type { IconName } from '../ui/Icon';
 
-export const KIND_TEXTS: Record<
-  ActivityKind,
-  { icon: IconName } & Record<ActivityEntry['direction'], string>
-> = {
-  text: { icon: 'chatbubble-outline', toPc: 'Text', toPhone: 'Text' },
-  call: { icon: 'call-outline', toPc: 'Incoming call', toPhone: 'Outgoing call' },
-  photo: { icon: 'image-outline', toPc: 'To computer', toPhone: 'From computer' },
-  file: { icon: 'document-outline', toPc: 'To computer', toPhone: 'From computer' },
-  clipboard: { icon: 'clipboard-outline', toPc: 'To computer', toPhone: 'From computer' },
-  link: { icon: 'link-outline', toPc: 'To computer', toPhone: 'From computer' },
+export const KIND_ICONS: Record<ActivityKind, IconName> = {
+  text: 'chatbubble-outline',
+  call: 'call-outline',
+  photo: 'image-outline',
+  file: 'document-outline',
+  clipboard: 'clipboard-outline',
+  link: 'link-outline',
 };
 
 export const STATUS_TEXTS: Record<ActivityStatus, { label: string; tone: Tone }> = {
@@ -39,15 +31,21 @@ export const STATUS_TEXTS: Record<ActivityStatus, { label: string; tone: Tone }>
   failed: { label: 'Failed', tone: 'error' },
 };
 
-export const ACTION_LABELS: Record<ActivityAction, string> = {
-  retry: 'Retry',
-  open: 'Open',
-  cancel: 'Cancel',
-};
+/** A link loses its scheme, so that more of the address fits. */
+export function getEntryTitle({ kind, title }: ActivityEntry): string {
+  return kind === 'link' ? title.replace(/^https?:\/\//i, '') : title;
+}
+
+function describeDirection({ kind, direction }: ActivityEntry, computerLabel: string): string {
+  if (kind === 'text') return `Text from ${computerLabel}`;
+  if (kind === 'call') return direction === 'toPc' ? 'Incoming call' : 'Outgoing call';
+  return direction === 'toPc' ? `To ${computerLabel}` : `From ${computerLabel}`;
+}
 
 /** For example "To computer · 5 MB · Relay". */
-export function describeEntry({ kind, direction, bytes, route }: ActivityEntry): string {
-  const parts = [KIND_TEXTS[kind][direction]];
+export function describeEntry(entry: ActivityEntry, computerLabel: string): string {
+  const { bytes, route } = entry;
+  const parts = [describeDirection(entry, computerLabel)];
   if (bytes !== undefined) parts.push(formatBytes(bytes));
   if (route === 'relay') parts.push('Relay');
   return parts.join(' · ');

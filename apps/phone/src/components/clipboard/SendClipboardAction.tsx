@@ -20,7 +20,7 @@ export function SendClipboardAction({ peer }: QuickActionProps) {
     <QuickAction
       icon="clipboard-outline"
       label="Send clipboard"
-      isDisabled={refusal !== null}
+      refusal={refusal}
       isLoading={send.isPending}
       onPress={send.run}
     />

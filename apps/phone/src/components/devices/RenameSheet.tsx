@@ -6,6 +6,12 @@ import { useComputerName } from '../../hooks/use-computers';
 import { useRuntime } from '../../hooks/use-runtime';
 import { Sheet, TextField } from '../ui';
 
+function describeInvalidName(length: number): string {
+  return length > MAX_DEVICE_NAME_LENGTH
+    ? `Use ${MAX_DEVICE_NAME_LENGTH} characters or fewer`
+    : 'Enter a name';
+}
+
 export function RenameSheet({ peer, onClose }: { peer: Peer; onClose(): void }) {
   const { link } = useRuntime();
   const currentName = useComputerName(peer);
@@ -22,6 +28,7 @@ export function RenameSheet({ peer, onClose }: { peer: Peer; onClose(): void }) 
     <Sheet
       title="Rename computer"
       onClose={onClose}
+      isAnswerRequired={text !== currentName}
       actions={[
         { label: 'Cancel', variant: 'secondary', onPress: onClose },
         { label: 'Save', isDisabled: !validName, isLoading: save.isPending, onPress: submit },
@@ -30,11 +37,7 @@ export function RenameSheet({ peer, onClose }: { peer: Peer; onClose(): void }) 
       <TextField
         label="Name"
         hint={`${length} / ${MAX_DEVICE_NAME_LENGTH}`}
-        error={
-          length > MAX_DEVICE_NAME_LENGTH
-            ? `Use ${MAX_DEVICE_NAME_LENGTH} characters or fewer`
-            : null
-        }
+        error={validName ? null : describeInvalidName(length)}
         defaultValue={currentName}
         selectTextOnFocus
         enterKeyHint="done"

@@ -18,7 +18,7 @@ function describeDestination({ fileCount, mime }: TransferJob): string {
     : 'It will be saved to Downloads.';
 }
 
-/** Asks about the oldest pending offer. Dismissing the sheet declines it. */
+/** Asks about the oldest pending offer. Back declines it. */
 export function IncomingFileSheet() {
   const { features } = useRuntime();
   const { haptics } = useServices();
@@ -41,6 +41,7 @@ export function IncomingFileSheet() {
       title={`Save ${formatFileCount(job.fileCount)} from ${senderName}?`}
       message={describeDestination(job)}
       onClose={decline}
+      isAnswerRequired
       actions={[
         { label: 'Decline', variant: 'secondary', onPress: decline },
         { label: 'Save', onPress: save },

@@ -17,7 +17,7 @@ export function SendFilesAction({ peer }: QuickActionProps) {
     <QuickAction
       icon="document-attach-outline"
       label="Send files"
-      isDisabled={refusal !== null}
+      refusal={refusal}
       isLoading={pickAndSend.isPending}
       onPress={pickAndSend.run}
     />

@@ -10,6 +10,7 @@ import { SPACING } from '../../theme';
 import { LinkIllustration } from '../illustrations/LinkIllustration';
 import { AppText, Button, Card } from '../ui';
 import { ConnectionBadge } from './ConnectionBadge';
+import { LikelyCause } from './LikelyCause';
 
 const LONG_NAME_LENGTH = 20;
 
@@ -34,11 +35,7 @@ export function ComputerCard({ peer, reconnect }: ComputerCardProps) {
         <LinkIllustration status={status} />
       </Animated.View>
       <View style={[styles.column, styles.identity]}>
-        <AppText
-          variant={name.length > LONG_NAME_LENGTH ? 'heading' : 'headline'}
-          isCentered
-          maxFontSizeMultiplier={1.6}
-        >
+        <AppText variant={name.length > LONG_NAME_LENGTH ? 'heading' : 'headline'} isCentered>
           {name}
         </AppText>
         <ConnectionBadge status={status} />
@@ -48,11 +45,13 @@ export function ComputerCard({ peer, reconnect }: ComputerCardProps) {
       </View>
       {status === 'offline' && (
         <View style={styles.actions}>
+          <LikelyCause peer={peer} />
           <Button
             icon="refresh"
             label="Reconnect"
             isLoading={reconnect.isPending}
             onPress={reconnect.run}
+            style={styles.reconnect}
           />
           <Button
             variant="plain"
@@ -70,5 +69,6 @@ const styles = StyleSheet.create({
   // Two columns fit side by side only in landscape and on tablets.
   column: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
   identity: { alignItems: 'center', gap: SPACING.sm },
-  actions: { width: '100%', marginTop: SPACING.sm, marginBottom: -SPACING.sm },
+  actions: { width: '100%', marginBottom: -SPACING.sm },
+  reconnect: { marginTop: SPACING.sm },
 });

@@ -1,5 +1,6 @@
 import { CONNECTION_TEXTS } from '@nearside/design';
 import type { Peer } from '@nearside/link';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useComputerName, useConnectionStatus, usePeers } from '../../hooks/use-computers';
 import { useServices } from '../../hooks/use-runtime';
@@ -8,13 +9,24 @@ import { defineStyles, RADII, SPACING, TONE_COLORS, TOUCH_TARGET_SIZE } from '..
 import { AppText, Icon, Touchable } from '../ui';
 import { CONNECTION_STYLES } from './ConnectionBadge';
 
-/** Shown only when several computers are paired. */
+const PREVIOUS_CHIP_VISIBLE_WIDTH = 64;
+
+/** Shown only when several computers are paired. It scrolls the selected one into view. */
 export function ComputerSelector({ selectedPeer }: { selectedPeer: Peer }) {
   const styles = useStyles();
   const peers = usePeers();
+  const scroller = useRef<ScrollView>(null);
+  const [chipOffsets, setChipOffsets] = useState<Record<string, number>>({});
+  const selectedOffset = chipOffsets[selectedPeer.pairingId] ?? 0;
+
+  useEffect(() => {
+    scroller.current?.scrollTo({ x: Math.max(0, selectedOffset - PREVIOUS_CHIP_VISIBLE_WIDTH) });
+  }, [selectedOffset]);
+
   if (peers.length < 2) return null;
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       role="radiogroup"
       aria-label="Computer"
@@ -23,7 +35,14 @@ export function ComputerSelector({ selectedPeer }: { selectedPeer: Peer }) {
       contentContainerStyle={styles.chips}
     >
       {peers.map((peer) => (
-        <ComputerChip key={peer.pairingId} peer={peer} isSelected={peer === selectedPeer} />
+        <View
+          key={peer.pairingId}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setChipOffsets((offsets) => ({ ...offsets, [peer.pairingId]: layout.x }))
+          }
+        >
+          <ComputerChip peer={peer} isSelected={peer === selectedPeer} />
+        </View>
       ))}
     </ScrollView>
   );
@@ -80,5 +99,5 @@ const useStyles = defineStyles((palette) => ({
     backgroundColor: palette.card,
   },
   selectedChip: { borderColor: palette.accent, backgroundColor: palette.accentSoft },
-  name: { maxWidth: 180, fontSize: 14, lineHeight: 20 },
+  name: { maxWidth: 210, fontSize: 14, lineHeight: 20 },
 }));

@@ -1,20 +1,19 @@
 import {
   formatRelativeTime,
-  getConnectionAdvice,
   type Cause,
   type RouteAdvice,
   type RouteStatus,
 } from '@nearside/design';
 import type { Peer } from '@nearside/link';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { useAction } from '../../hooks/use-action';
-import { useIsPaused, useSelectedPeer } from '../../hooks/use-computers';
-import { useNetworkType } from '../../hooks/use-network-type';
+import { useConnectionStatus, useIsPaused, useSelectedPeer } from '../../hooks/use-computers';
+import { useConnectionAdvice } from '../../hooks/use-connection-advice';
 import { useNow } from '../../hooks/use-now';
 import { useRuntime } from '../../hooks/use-runtime';
-import { useIsBatteryRestricted, useSetting } from '../../hooks/use-settings';
+import { useSetting } from '../../hooks/use-settings';
 import { defineStyles, SPACING, TONE_COLORS, type Tone } from '../../theme';
+import { LinkIllustration } from '../illustrations/LinkIllustration';
 import { GrantButton } from '../permissions/GrantButton';
 import { AppText, Banner, Button, Card, Row, Screen } from '../ui';
 import { ComputerSelector } from './ComputerSelector';
@@ -65,21 +64,12 @@ export function ConnectionHelpScreen() {
 
 function Advice({ peer }: { peer: Peer }) {
   const styles = useStyles();
-  const { backend } = useRuntime().services;
-  const { route, attempts } = useStore(peer.store);
-  const [isRelayAllowed] = useSetting('isRelayAllowed');
-  const { generalCauses, routes } = getConnectionAdvice({
-    device: 'phone',
-    route,
-    attempts,
-    isRelayAllowed,
-    hasBackend: backend !== null,
-    networkType: useNetworkType(),
-    isBatteryRestricted: useIsBatteryRestricted(),
-  });
+  const status = useConnectionStatus(peer);
+  const { generalCauses, routes } = useConnectionAdvice(peer);
 
   return (
     <>
+      <LinkIllustration status={status} />
       {generalCauses.map((cause) => (
         <Card key={cause.id} style={styles.generalCause}>
           <CauseDetails cause={cause} />
@@ -109,7 +99,7 @@ function RouteCard({ advice }: { advice: RouteAdvice }) {
             : `Tried ${formatRelativeTime(lastAttemptAt, now)}`
         }
         trailing={
-          <AppText variant="label" color={TONE_COLORS[tone].foreground} style={styles.status}>
+          <AppText variant="label" color={TONE_COLORS[tone].foreground}>
             {statusText}
           </AppText>
         }
@@ -146,9 +136,8 @@ function CauseDetails({ cause }: { cause: Cause }) {
 }
 
 const useStyles = defineStyles((palette) => ({
-  generalCause: { borderColor: palette.warning },
+  generalCause: { borderColor: palette.warningSoft, backgroundColor: palette.warningSoft },
   route: { paddingVertical: SPACING.xs },
-  status: { maxWidth: '35%' },
   routeCause: { borderTopWidth: 1, borderColor: palette.hairline },
   cause: {
     alignItems: 'flex-start',

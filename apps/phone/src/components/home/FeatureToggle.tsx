@@ -8,7 +8,7 @@ import { useAction } from '../../hooks/use-action';
 import { useConnectionStatus } from '../../hooks/use-computers';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useIsModelSupported } from '../../hooks/use-settings';
-import { SPACING } from '../../theme';
+import { ROW_TEXT_MIN_WIDTH, SPACING } from '../../theme';
 import { TOGGLE_DISCLOSURES } from '../extensions';
 import { GrantButton } from '../permissions/GrantButton';
 import { AppText, ROW_ICON_SIZE, SwitchRow } from '../ui';
@@ -107,5 +107,5 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.lg,
     paddingBottom: SPACING.xs,
   },
-  reason: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  reason: { flexGrow: 1, flexShrink: 1, flexBasis: ROW_TEXT_MIN_WIDTH },
 });

@@ -6,7 +6,7 @@ import { useIsPaused, useSelectedPeer } from '../../hooks/use-computers';
 import { useRuntime, useServices } from '../../hooks/use-runtime';
 import { useIsBatteryRestricted } from '../../hooks/use-settings';
 import { SPACING } from '../../theme';
-import { HOME_BANNERS, QUICK_ACTIONS } from '../extensions';
+import { HOME_BANNERS, HOME_NOTICES, QUICK_ACTIONS } from '../extensions';
 import { Banner, Button, Screen } from '../ui';
 import { ComputerCard } from './ComputerCard';
 import { ComputerSelector } from './ComputerSelector';
@@ -28,6 +28,9 @@ export function HomeScreen() {
       <ComputerCard peer={peer} reconnect={reconnect} />
       <QuickActions peer={peer} />
       <BackgroundBanner />
+      {HOME_NOTICES.map((FeatureNotice, index) => (
+        <FeatureNotice key={index} />
+      ))}
       <FeatureToggles key={peer.pairingId} peer={peer} />
     </Screen>
   );

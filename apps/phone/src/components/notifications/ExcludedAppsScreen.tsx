@@ -1,3 +1,4 @@
+import { createTextMatcher } from '@nearside/design';
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -5,16 +6,9 @@ import { useAction } from '../../hooks/use-action';
 import { useRuntime } from '../../hooks/use-runtime';
 import type { InstalledApp } from '../../platform/apps';
 import { SPACING, usePalette } from '../../theme';
-import { AppText, Button, Card, EmptyState, ListScreen, SwitchRow, TextField } from '../ui';
+import { AppText, Button, CardSegment, EmptyState, ListScreen, SwitchRow, TextField } from '../ui';
 import { AppIcon } from './AppIcon';
 import { useExcludableApps } from './use-excludable-apps';
-
-/** Ignores case, accents, width and spacing. */
-const foldText = (text: string) =>
-  text
-    .normalize('NFKD')
-    .replace(/[\p{M}\s]/gu, '')
-    .toLowerCase();
 
 function AppRow({ app }: { app: InstalledApp }) {
   const { excludedApps } = useRuntime().features.notifications;
@@ -23,16 +17,14 @@ function AppRow({ app }: { app: InstalledApp }) {
   );
   const setExcluded = useAction((isOn: boolean) => excludedApps.setExcluded(app, isOn));
   return (
-    <Card style={styles.row}>
-      <SwitchRow
-        leading={<AppIcon packageName={app.packageName} />}
-        title={app.label}
-        subtitle={isExcluded ? 'Stays on this phone' : 'Shared'}
-        subtitleColor={isExcluded ? 'accent' : 'textSecondary'}
-        isOn={isExcluded}
-        onChange={setExcluded.run}
-      />
-    </Card>
+    <SwitchRow
+      leading={<AppIcon packageName={app.packageName} />}
+      title={app.label}
+      subtitle={isExcluded ? 'Stays on this phone' : 'Shared'}
+      subtitleColor={isExcluded ? 'accent' : 'textSecondary'}
+      isOn={isExcluded}
+      onChange={setExcluded.run}
+    />
   );
 }
 
@@ -40,8 +32,9 @@ export function ExcludedAppsScreen() {
   const palette = usePalette();
   const { appList, reload } = useExcludableApps();
   const [query, setQuery] = useState('');
-  const foldedQuery = foldText(query);
+  const matchesQuery = createTextMatcher(query);
   const apps = appList.status === 'loaded' ? appList.apps : [];
+  const matchingApps = apps.filter(({ label }) => matchesQuery(label));
 
   const emptyStates = {
     loading: (
@@ -70,9 +63,13 @@ export function ExcludedAppsScreen() {
     <ListScreen
       title="Excluded apps"
       hasBackButton
-      data={apps.filter(({ label }) => foldText(label).includes(foldedQuery))}
+      data={matchingApps}
       keyExtractor={({ packageName }) => packageName}
-      renderItem={({ item }) => <AppRow app={item} />}
+      renderItem={({ item, index }) => (
+        <CardSegment isFirst={index === 0} isLast={index === matchingApps.length - 1}>
+          <AppRow app={item} />
+        </CardSegment>
+      )}
       ListEmptyComponent={emptyStates[appList.status]}
     >
       <AppText color="textSecondary">
@@ -93,6 +90,5 @@ export function ExcludedAppsScreen() {
 }
 
 const styles = StyleSheet.create({
-  row: { marginTop: SPACING.sm },
   spinner: { marginTop: SPACING.xl },
 });

@@ -52,7 +52,7 @@ export function ConfirmStep({ desktopName, matchNumber, isWaiting, error }: Conf
           variant="code"
           color="accent"
           isCentered
-          maxFontSizeMultiplier={1.4}
+          style={styles.matchNumber}
           aria-label={`Match number ${Array.from(matchNumber).join(' ')}`}
         >
           {formatMatchNumber(matchNumber)}
@@ -76,6 +76,8 @@ export function ConfirmStep({ desktopName, matchNumber, isWaiting, error }: Conf
 
 const styles = StyleSheet.create({
   computer: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm },
+  // At 200%, the six digits still fit one line.
+  matchNumber: { fontSize: 36, lineHeight: 46 },
   buttons: { flexDirection: 'row', gap: SPACING.sm },
   button: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/use-action';
 import { useGoBack } from '../../hooks/use-go-back';
+import { useHardwareBack } from '../../hooks/use-hardware-back';
 import { useRuntime, useServices } from '../../hooks/use-runtime';
 import { getTextStyle } from '../../theme';
 import { AppText, Banner, Button, OnboardingFrame, TextField } from '../ui';
@@ -28,6 +29,9 @@ export function ManualCodeStep({
   const [code, setCode] = useState('');
   const canScan = camera.status === 'granted';
   const submit = () => pairing.startWithManualCode(code);
+  const leaveStep = canScan ? onScanInstead : goBack;
+
+  useHardwareBack(leaveStep);
 
   function changeCode(text: string) {
     if (error) pairing.reset();
@@ -39,7 +43,7 @@ export function ManualCodeStep({
       step={1}
       title="Enter the code"
       explanation="Open Nearside on your computer. The 8 characters are shown with its QR code."
-      onBack={goBack}
+      onBack={leaveStep}
       footer={
         <Button
           label="Connect"
@@ -61,7 +65,6 @@ export function ManualCodeStep({
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="go"
-        maxFontSizeMultiplier={1.4}
         onChangeText={changeCode}
         onSubmitEditing={submit}
         style={styles.code}
@@ -127,5 +130,5 @@ function CameraNotice({ camera }: { camera: CameraAccess }) {
 }
 
 const styles = StyleSheet.create({
-  code: { ...getTextStyle('code'), fontSize: 26, lineHeight: 36, textAlign: 'center' },
+  code: { ...getTextStyle('code'), fontSize: 24, lineHeight: 34, textAlign: 'center' },
 });

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useAction } from '../../hooks/use-action';
 import { useRuntime } from '../../hooks/use-runtime';
-import { setFeedbackDraft } from '../../stores/feedback-draft';
 import { BulletList, Row, Sheet, showToast } from '../ui';
 
 const EFFECTS = [
@@ -22,7 +21,6 @@ export function DeleteDataRow() {
   const close = () => setIsOpen(false);
   const deleteData = useAction(async () => {
     await runtime.deleteMyData();
-    setFeedbackDraft('');
     close();
     showToast('Nearside’s data is deleted from this phone');
   });

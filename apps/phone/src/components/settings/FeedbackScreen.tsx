@@ -1,10 +1,9 @@
 import { countCodePoints, MAX_FEEDBACK_LENGTH } from '@nearside/protocol';
 import { useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/use-action';
 import { useGoBack } from '../../hooks/use-go-back';
 import { useRuntime } from '../../hooks/use-runtime';
-import { setFeedbackDraft, useFeedbackDraft } from '../../stores/feedback-draft';
 import {
   AppText,
   Button,
@@ -17,11 +16,12 @@ import {
   SwitchRow,
   TextField,
 } from '../ui';
+import { useFeedbackDraft } from './use-feedback-draft';
 
 export function FeedbackScreen() {
   const { feedback, log } = useRuntime();
   const goBack = useGoBack();
-  const body = useFeedbackDraft();
+  const [body, setBody] = useFeedbackDraft();
   /** Captured when the user attaches it, so that the text sent is the text previewed. */
   const [attachedLog, setAttachedLog] = useState<string | null>(null);
   const [openSheet, setOpenSheet] = useState<'log' | 'confirmation' | null>(null);
@@ -31,16 +31,11 @@ export function FeedbackScreen() {
 
   const send = useAction(async () => {
     const result = await feedback.submit(body, attachedLog);
-    setFeedbackDraft('');
+    setBody('');
     if (result === 'sent') showToast('Feedback sent. Thank you!');
     else showToast('Saved. It will be sent once you’re online.', 'info');
     goBack();
   });
-
-  function showSheet(sheet: typeof openSheet) {
-    Keyboard.dismiss();
-    setOpenSheet(sheet);
-  }
 
   return (
     <Screen
@@ -50,7 +45,7 @@ export function FeedbackScreen() {
         <Button
           label="Send feedback"
           isDisabled={length === 0 || excessLength > 0}
-          onPress={() => showSheet('confirmation')}
+          onPress={() => setOpenSheet('confirmation')}
         />
       }
     >
@@ -62,9 +57,10 @@ export function FeedbackScreen() {
             ? `Too long: the limit is ${MAX_FEEDBACK_LENGTH.toLocaleString()} characters`
             : null
         }
+        placeholder="An idea, or what went wrong and when"
         multiline
         value={body}
-        onChangeText={setFeedbackDraft}
+        onChangeText={setBody}
         style={styles.body}
       />
       <Section footnote="The log lists connection events. It never holds messages, numbers, names or keys.">
@@ -80,7 +76,7 @@ export function FeedbackScreen() {
             icon="eye-outline"
             title="Preview log"
             subtitle="Exactly what is sent"
-            onPress={() => showSheet('log')}
+            onPress={() => setOpenSheet('log')}
           />
         )}
       </Section>

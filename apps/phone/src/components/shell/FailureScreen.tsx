@@ -43,5 +43,6 @@ export function RenderFailure({ retry }: ErrorBoundaryProps) {
 
 const useStyles = defineStyles((palette) => ({
   page: { backgroundColor: palette.page },
-  content: { flexGrow: 1 },
+  // Rendered outside the safe-area provider, so the padding is fixed.
+  content: { flexGrow: 1, paddingVertical: 48 },
 }));

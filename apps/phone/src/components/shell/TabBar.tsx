@@ -5,7 +5,8 @@ import { useServices } from '../../hooks/use-runtime';
 import { defineStyles, RADII, SPACING, TAB_BAR_HEIGHT, TRANSITION_TIMING } from '../../theme';
 import { AppText, Icon, Touchable, type IconName } from '../ui';
 
-const RAIL_WIDTH = 88;
+const RAIL_MIN_WIDTH = 88;
+const INDICATOR_WIDTH = 56;
 
 /** In the order of the navigator's routes. */
 export const TABS = [
@@ -15,8 +16,6 @@ export const TABS = [
   { name: 'settings', label: 'Settings', icon: 'settings-outline', selectedIcon: 'settings' },
 ] as const satisfies { name: string; label: string; icon: IconName; selectedIcon: IconName }[];
 
-const TAB_PERCENT = 100 / TABS.length;
-
 export function TabBar({
   state,
   navigation,
@@ -24,12 +23,6 @@ export function TabBar({
   isRail,
 }: BottomTabBarProps & { isRail: boolean }) {
   const styles = useStyles();
-  const { haptics } = useServices();
-  const selectedIndex = state.index;
-  const indicatorPosition = useAnimatedStyle(() => {
-    const position = withTiming(`${selectedIndex * TAB_PERCENT}%` as const, TRANSITION_TIMING);
-    return isRail ? { top: position, left: 0 } : { top: 0, left: position };
-  });
   const safeArea = isRail
     ? { paddingLeft: insets.left, paddingTop: insets.top, paddingBottom: insets.bottom }
     : { paddingBottom: insets.bottom };
@@ -37,39 +30,55 @@ export function TabBar({
   return (
     <View style={[isRail ? styles.rail : styles.bar, safeArea]}>
       <View role="tablist" style={isRail ? styles.railTabs : styles.barTabs}>
-        {TABS.map(({ name, label, icon, selectedIcon }, index) => {
-          const isSelected = index === selectedIndex;
-          const color = isSelected ? 'accent' : 'textTertiary';
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-label={label}
-              aria-selected={isSelected}
-              onPress={() => {
-                haptics.play('selection');
-                navigation.navigate(name);
-              }}
-              style={styles.tab}
-            >
-              <Icon name={isSelected ? selectedIcon : icon} size={22} color={color} />
-              <AppText variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.5}>
-                {label}
-              </AppText>
-            </Touchable>
-          );
-        })}
-        <Animated.View
-          style={[
-            styles.indicatorSlot,
-            isRail ? styles.railSlot : styles.barSlot,
-            indicatorPosition,
-          ]}
-        >
-          <View style={isRail ? styles.railIndicator : styles.barIndicator} />
-        </Animated.View>
+        {TABS.map((tab, index) => (
+          <Tab
+            key={tab.name}
+            tab={tab}
+            isSelected={index === state.index}
+            onSelect={() => navigation.navigate(tab.name)}
+          />
+        ))}
       </View>
     </View>
+  );
+}
+
+interface TabProps {
+  tab: (typeof TABS)[number];
+  isSelected: boolean;
+  onSelect(): void;
+}
+
+function Tab({ tab, isSelected, onSelect }: TabProps) {
+  const styles = useStyles();
+  const { haptics } = useServices();
+  const color = isSelected ? 'accent' : 'textTertiary';
+  const indicatorTransition = useAnimatedStyle(() => ({
+    opacity: withTiming(isSelected ? 1 : 0, TRANSITION_TIMING),
+    transform: [{ scaleX: withTiming(isSelected ? 1 : 0.5, TRANSITION_TIMING) }],
+  }));
+
+  function selectTab() {
+    haptics.play('selection');
+    onSelect();
+  }
+
+  return (
+    <Touchable
+      role="tab"
+      aria-label={tab.label}
+      aria-selected={isSelected}
+      onPress={selectTab}
+      style={styles.tab}
+    >
+      <View style={styles.iconArea}>
+        <Animated.View style={[styles.indicator, indicatorTransition]} />
+        <Icon name={isSelected ? tab.selectedIcon : tab.icon} size={21} color={color} />
+      </View>
+      <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
+        {tab.label}
+      </AppText>
+    </Touchable>
   );
 }
 
@@ -82,27 +91,23 @@ const useStyles = defineStyles((palette) => ({
     backgroundColor: palette.bar,
   },
   barTabs: { minHeight: TAB_BAR_HEIGHT, flexDirection: 'row' },
-  railTabs: { flex: 1, width: RAIL_WIDTH, maxHeight: 360 },
+  railTabs: { flex: 1, minWidth: RAIL_MIN_WIDTH, maxHeight: 360, paddingHorizontal: SPACING.xs },
+  // Tabs are equal until large text makes a label wider than the indicator.
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    padding: SPACING.xs,
+    paddingVertical: SPACING.xs,
   },
-  indicatorSlot: {
-    pointerEvents: 'none',
+  iconArea: { width: INDICATOR_WIDTH, height: 30, alignItems: 'center', justifyContent: 'center' },
+  indicator: {
     position: 'absolute',
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  barSlot: { width: `${TAB_PERCENT}%`, height: 3 },
-  railSlot: { width: 3, height: `${TAB_PERCENT}%` },
-  barIndicator: { width: 28, height: 3, borderRadius: RADII.pill, backgroundColor: palette.accent },
-  railIndicator: {
-    width: 3,
-    height: 28,
+    width: '100%',
+    height: '100%',
     borderRadius: RADII.pill,
-    backgroundColor: palette.accent,
+    backgroundColor: palette.accentSoft,
   },
+  label: { letterSpacing: -0.3 },
 }));

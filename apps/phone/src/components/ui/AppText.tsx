@@ -1,6 +1,6 @@
 import type { TypeStyleName } from '@nearside/design';
 import { Text, type TextProps } from 'react-native';
-import { getTextStyle, MAX_FONT_SCALE, usePalette, type ColorName } from '../../theme';
+import { getTextStyle, usePalette, type ColorName } from '../../theme';
 
 export interface AppTextProps extends TextProps {
   variant?: TypeStyleName;
@@ -18,7 +18,6 @@ export function AppText({
   const palette = usePalette();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         getTextStyle(variant),

@@ -8,7 +8,7 @@ export function BulletList({ items }: { items: readonly { icon: IconName; text: 
   return (
     <View role="list" style={styles.list}>
       {items.map(({ icon, text }) => (
-        <View key={text} role="listitem" style={styles.item}>
+        <View key={text} accessible role="listitem" style={styles.item}>
           <Icon name={icon} color="accent" />
           <AppText style={styles.text}>{text}</AppText>
         </View>

@@ -12,6 +12,8 @@ const VARIANTS = {
   plain: { foreground: 'accent', background: null },
 } as const satisfies Record<string, { foreground: ColorName; background: ColorName | null }>;
 
+const DISABLED_COLORS = { foreground: 'textTertiary', background: 'raised' } as const;
+
 export interface ButtonProps {
   label: string;
   onPress(): void;
@@ -38,14 +40,14 @@ export function Button({
   style,
 }: ButtonProps) {
   const palette = usePalette();
-  const { foreground, background } = VARIANTS[variant];
+  const { foreground, background } = isDisabled ? DISABLED_COLORS : VARIANTS[variant];
   return (
     <Touchable
       aria-label={accessibleName}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      style={[styles.target, isDisabled && styles.disabled, style]}
+      style={[styles.target, style]}
     >
       <View
         style={[
@@ -121,7 +123,6 @@ const styles = StyleSheet.create({
   },
   label: { flexShrink: 1 },
   compactLabel: { fontSize: 14 },
-  disabled: { opacity: 0.45 },
   invisible: { opacity: 0 },
   iconButton: {
     width: TOUCH_TARGET_SIZE,

@@ -24,6 +24,7 @@ export function ChoiceRow({
 }: ChoiceRowProps) {
   const { haptics } = useServices();
   const { checked, unchecked } = INDICATORS[role];
+  const uncheckedColor = isDisabled ? 'hairline' : 'outline';
 
   function choose() {
     haptics.play('selection');
@@ -46,7 +47,7 @@ export function ChoiceRow({
           <Icon
             name={isChecked ? checked : unchecked}
             size={26}
-            color={isChecked ? 'accent' : 'outline'}
+            color={isChecked ? 'accent' : uncheckedColor}
           />
         }
       />

@@ -42,10 +42,10 @@ export function LargeTitle({ title, hasBackButton, headerAction, scrollOffset }:
   }));
   return (
     <View
-      style={[styles.largeTitleRow, { paddingTop: hasBackButton ? HEADER_BAR_HEIGHT : SPACING.xl }]}
+      style={[styles.largeTitleRow, { paddingTop: hasBackButton ? HEADER_BAR_HEIGHT : SPACING.lg }]}
     >
       <Animated.View style={[styles.largeTitle, collapse]}>
-        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+        <AppText role="heading" variant="title" style={styles.largeTitleText}>
           {title}
         </AppText>
       </Animated.View>
@@ -67,12 +67,7 @@ export function HeaderBar({ title, hasBackButton, scrollOffset }: HeaderPartProp
         aria-hidden
         style={[styles.bar, hasBackButton && styles.barWithBackButton, reveal]}
       >
-        <AppText
-          variant="heading"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
-          style={styles.barTitle}
-        >
+        <AppText variant="heading" numberOfLines={1} style={styles.barTitle}>
           {title}
         </AppText>
       </Animated.View>
@@ -90,7 +85,7 @@ const useStyles = defineStyles((palette) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACING.md,
+    columnGap: SPACING.sm,
   },
   largeTitle: {
     flexGrow: 1,
@@ -99,6 +94,8 @@ const useStyles = defineStyles((palette) => ({
     justifyContent: 'center',
     transformOrigin: 'left',
   },
+  // At 200%, the longest word of a title still fits a 360 dp screen.
+  largeTitleText: { fontSize: 28, lineHeight: 36 },
   bar: {
     pointerEvents: 'none',
     position: 'absolute',

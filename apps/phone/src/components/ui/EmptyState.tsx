@@ -1,11 +1,12 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { IconTile, type IconName } from './Icon';
 
 interface EmptyStateProps {
-  icon: IconName;
+  /** An icon's name, or a drawing. */
+  icon: IconName | ReactElement;
   title: string;
   message: string;
   tone?: Tone;
@@ -16,7 +17,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, tone, children }: EmptyStateProps) {
   return (
     <View style={styles.container}>
-      <IconTile name={icon} tone={tone} size={72} />
+      {typeof icon === 'string' ? <IconTile name={icon} tone={tone} size={72} /> : icon}
       <View style={styles.texts}>
         <AppText role="heading" variant="heading" isCentered>
           {title}

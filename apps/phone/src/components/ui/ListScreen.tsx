@@ -55,5 +55,5 @@ export function ListScreen<Item>({
 
 const styles = StyleSheet.create({
   column: { ...CONTENT_COLUMN, flex: 1 },
-  header: { gap: SPACING.md, paddingBottom: SPACING.xs },
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
 });

@@ -47,7 +47,7 @@ export function OnboardingFrame({
       </View>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <View style={styles.texts}>
-          <AppText role="heading" variant="headline" maxFontSizeMultiplier={1.6}>
+          <AppText role="heading" variant="headline">
             {title}
           </AppText>
           <AppText color="textSecondary">{explanation}</AppText>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING, type ColorName, type Tone } from '../../theme';
+import { ROW_TEXT_MIN_WIDTH, SPACING, type ColorName, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, IconTile, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.md,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: 1 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: ROW_TEXT_MIN_WIDTH, gap: 1 },
 });

@@ -17,6 +17,8 @@ export function ScreenFrame({ children, footer }: ScreenFrameProps) {
     // An edge-to-edge window is not resized for the keyboard.
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the navigation bar, for which the footer already has padding.
+      keyboardVerticalOffset={footer ? -bottom : 0}
       style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
       <View style={styles.body}>{children}</View>

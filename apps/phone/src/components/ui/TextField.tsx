@@ -1,14 +1,7 @@
 import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import {
-  defineStyles,
-  getTextStyle,
-  MAX_FONT_SCALE,
-  RADII,
-  SPACING,
-  usePalette,
-} from '../../theme';
+import { defineStyles, getTextStyle, RADII, SPACING, usePalette } from '../../theme';
 import { AppText } from './AppText';
 
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
@@ -43,7 +36,6 @@ export function TextField({ label, error, hint, style, ...inputProps }: TextFiel
       </View>
       <TextInput
         aria-label={label}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={palette.textTertiary}
         cursorColor={palette.accent}
         {...inputProps}

@@ -1,4 +1,6 @@
-import { View } from 'react-native';
+import { MOTION } from '@nearside/design';
+import { Easing, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { defineStyles, RADII, SPACING, TAB_BAR_HEIGHT, type ColorName } from '../../theme';
@@ -34,10 +36,19 @@ const TOAST_CONFIG = {
   error: createRenderer('error'),
 };
 
+const TOAST_EASING = Easing.bezier(...MOTION.easing);
+
 export function ToastHost() {
   const bottomOffset = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + SPACING.xl;
+  const duration = useReducedMotion() ? 0 : MOTION.transitionMs;
   return (
-    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} swipeable={false} />
+    <Toast
+      config={TOAST_CONFIG}
+      animationConfig={{ type: 'timing', duration, easing: TOAST_EASING }}
+      position="bottom"
+      bottomOffset={bottomOffset}
+      swipeable={false}
+    />
   );
 }
 

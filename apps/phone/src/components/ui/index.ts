@@ -3,6 +3,7 @@ export * from './Banner';
 export * from './BulletList';
 export * from './Button';
 export * from './Card';
+export * from './CardSegment';
 export * from './ChoiceRow';
 export * from './EmptyState';
 export * from './Icon';

@@ -41,7 +41,7 @@ export function WelcomeScreen() {
         <View style={styles.illustration}>
           <WelcomeIllustration />
         </View>
-        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+        <AppText role="heading" variant="title" style={styles.tagline}>
           {TAGLINE}
         </AppText>
         <BulletList items={BENEFITS} />
@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     ...CONTENT_COLUMN,
     flexGrow: 1,
     gap: SPACING.lg,
-    paddingHorizontal: 20,
+    paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.lg,
   },
   brand: {
@@ -66,5 +66,6 @@ const styles = StyleSheet.create({
     marginRight: -SPACING.md,
   },
   wordmark: { flex: 1 },
+  tagline: { fontSize: 31, lineHeight: 38 },
   illustration: { flexGrow: 1, justifyContent: 'center' },
 });
