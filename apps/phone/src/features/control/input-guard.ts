@@ -4,11 +4,11 @@ export type InputRefusal = 'permission_needed' | 'phone_locked' | 'screen_protec
 
 /** Packages whose every window grants access. Manufacturers ship them under their own prefix. */
 const CONSENT_PACKAGE_SUFFIXES = [
+  '.android.keychain',
   '.certinstaller',
   '.companiondevicemanager',
   '.credentialmanager',
   '.healthconnect.controller',
-  '.keychain',
   '.lbe.security.miui',
   '.managedprovisioning',
   '.miui.securitycenter',
