@@ -1,6 +1,6 @@
 import type { Clipboard, ClipboardAction } from '@nearside/phone/src/platform/clipboard';
 import { LinkError } from '@nearside/protocol';
-import type { Clip } from '@nearside/protocol/features/clipboard';
+import { MAX_CLIP_IMAGE_BYTES, type Clip } from '@nearside/protocol/features/clipboard';
 import { createStore } from 'zustand/vanilla';
 import { createSignal } from '../signal';
 import type { StandInContext } from './context';
@@ -33,6 +33,8 @@ export function createClipboardStandIns({ lifecycle, scheduler }: StandInContext
       const { clip, isSensitive } = store.getState();
       if (!clip || !isReadable()) throw new LinkError('clipboard_empty');
       if (isSensitive) throw new LinkError('clipboard_sensitive');
+      if (clip.type === 'image' && clip.bytes.length > MAX_CLIP_IMAGE_BYTES)
+        throw new LinkError('clipboard_too_large');
       return clip;
     },
     write: async (clip) => copy(clip),

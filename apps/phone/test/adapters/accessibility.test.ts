@@ -24,3 +24,31 @@ it('sends Control+Shift+Z with Android’s key code and meta state', async () =>
 
   expect(NearsideAccessibility.sendKey).toHaveBeenCalledWith(54, 0x1001);
 });
+
+it.each([
+  ['back', 1],
+  ['home', 2],
+  ['recents', 3],
+  ['notifications', 4],
+])('navigates to %s with global action %i', async (action, expected) => {
+  await createAccessibility().navigate(action);
+
+  expect(NearsideAccessibility.performGlobalAction).toHaveBeenLastCalledWith(expected);
+});
+
+it('passes the package before the selection', async () => {
+  await createAccessibility().setSelection('org.example.notes', 2, 5);
+
+  expect(NearsideAccessibility.setSelection).toHaveBeenCalledWith('org.example.notes', 2, 5);
+});
+
+it('reports window changes until the listener unsubscribes', () => {
+  const listener = jest.fn();
+  const unsubscribe = createAccessibility().onDisplayStateChange(listener);
+
+  NearsideAccessibility.emit('onDisplayStateChange');
+  unsubscribe();
+  NearsideAccessibility.emit('onDisplayStateChange');
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});

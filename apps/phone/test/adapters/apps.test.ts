@@ -20,3 +20,9 @@ it('has no icon for an app that is not installed', async () => {
 
   expect(await createApps().getIcon('org.example.tasks', 128)).toBeNull();
 });
+
+it('passes the launched app before the adjacent app', async () => {
+  await createApps().launch('org.example.tasks', 'org.example.notes');
+
+  expect(NearsideApps.launch).toHaveBeenCalledWith('org.example.tasks', 'org.example.notes');
+});

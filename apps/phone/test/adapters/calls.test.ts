@@ -60,3 +60,21 @@ test('a missing Bluetooth permission is permission_needed', async () => {
 
   await expect(createBluetooth().getState()).rejects.toMatchObject({ code: 'permission_needed' });
 });
+
+test('a call without the phone permission is permission_needed', async () => {
+  const error = Object.assign(new Error(), { code: 'ERR_PERMISSION' });
+  jest.mocked(NearsideCalls.placeCall).mockRejectedValue(error);
+
+  await expect(createTelephony().placeCall('2025550143')).rejects.toMatchObject({
+    code: 'permission_needed',
+  });
+});
+
+test('a change of the call log reaches the listener', () => {
+  const listener = jest.fn();
+  createTelephony().onRecentCallsChange(listener);
+
+  NearsideCalls.emit('onCallLogChange');
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});

@@ -2,7 +2,7 @@ import { MAX_CLIP_IMAGE_BYTES } from '@nearside/protocol/features/clipboard';
 import { addClipboardListener, setImageAsync, setStringAsync } from 'expo-clipboard';
 import { AppState } from 'react-native';
 import { NearsideClipboard } from '../../modules/nearside-clipboard';
-import { createClipboard } from '../../src/platform/android/clipboard';
+import { createClipboard, createClipboardAction } from '../../src/platform/android/clipboard';
 
 jest.mock('../../modules/nearside-clipboard', () => ({
   NearsideClipboard: jest.requireActual('./native-module-mock').createNativeModuleMock(),
@@ -19,9 +19,14 @@ test('reading passes the image limit and returns the clip', async () => {
   expect(NearsideClipboard.read).toHaveBeenCalledWith(MAX_CLIP_IMAGE_BYTES);
 });
 
-test('a sensitive clip is refused', async () => {
-  jest.mocked(NearsideClipboard.read).mockResolvedValue({ type: 'refused', reason: 'sensitive' });
-  await expect(createClipboard().read()).rejects.toMatchObject({ code: 'clipboard_sensitive' });
+test.each([
+  ['empty', 'clipboard_empty'],
+  ['sensitive', 'clipboard_sensitive'],
+  ['tooLarge', 'clipboard_too_large'],
+  ['unreadable', 'picture_unreadable'],
+])('the refusal %s is %s', async (reason, code) => {
+  jest.mocked(NearsideClipboard.read).mockResolvedValue({ type: 'refused', reason });
+  await expect(createClipboard().read()).rejects.toMatchObject({ code });
 });
 
 test('text is written unchanged', async () => {
@@ -45,4 +50,16 @@ test('a copy and a change of window focus both reach the listener', () => {
   jest.mocked(addClipboardListener).mock.calls[0]?.[0]({ contentTypes: [] });
   addEventListener.mock.calls.find(([type]) => type === 'focus')?.[1]('active');
   expect(listener).toHaveBeenCalledTimes(2);
+});
+
+test('a tap on the notification action reaches the listener', () => {
+  const listener = jest.fn();
+  createClipboardAction().onTap(listener);
+  NearsideClipboard.emit('onActionTap');
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('releasing the focus finishes the activity of the action', async () => {
+  await createClipboardAction().releaseFocus();
+  expect(NearsideClipboard.finishAction).toHaveBeenCalledTimes(1);
 });

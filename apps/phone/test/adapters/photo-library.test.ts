@@ -80,6 +80,13 @@ test('a picture without a capture time is ordered by its modification time', asy
   ]);
 });
 
+test('a photo that is deleted between the queries is omitted', async () => {
+  mockAssets([[1, 10, 99]]);
+  jest.mocked(NearsidePhotos.listFiles).mockResolvedValue([]);
+
+  expect(await createPhotoLibrary().listNewest(1)).toEqual([]);
+});
+
 test('a rendition is decoded at its own size', async () => {
   const { source } = mockRendering({ width: 240, height: 320 });
 

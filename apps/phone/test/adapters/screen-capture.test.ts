@@ -48,3 +48,25 @@ it('stops listening when the socket has closed', () => {
 
   expect(NearsideScreen.listenerCount('onSocketEvent')).toBe(0);
 });
+
+it('passes the capture options in the order of the native parameters', async () => {
+  const options = { bitrate: 8_000_000, notificationTitle: 'Sharing', shouldLeaveApp: true };
+
+  await createScreenCapture().start(options);
+
+  expect(NearsideScreen.start).toHaveBeenCalledWith(8_000_000, 'Sharing', true);
+});
+
+it('sends bytes to the socket that it opened', () => {
+  const bytes = Uint8Array.of(1, 2);
+
+  openSocket().send(bytes);
+
+  expect(NearsideScreen.sendBytes).toHaveBeenCalledWith(SOCKET_ID, bytes);
+});
+
+it('closes the socket that it opened', () => {
+  openSocket().close();
+
+  expect(NearsideScreen.closeSocket).toHaveBeenCalledWith(SOCKET_ID);
+});

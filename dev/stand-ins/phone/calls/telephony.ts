@@ -24,6 +24,7 @@ export function createTelephonyStandIn(
 
   const telephony: Telephony = {
     onLineChange(listener) {
+      assertPermission();
       listener({ ...getLineChange(modem.store.getState().calls), number: null });
       return modem.store.subscribe(({ calls }, previous) => {
         const change = getLineChange(calls);
