@@ -6,6 +6,7 @@ import {
   formatDayLabel,
   formatDuration,
   formatRelativeTime,
+  groupByDayLabel,
 } from './formatters';
 
 const NOW = new Date(2027, 5, 16, 0, 30).getTime();
@@ -43,4 +44,13 @@ it.each([
   [3_723_000, '1:02:03'],
 ])('formats a duration of %d ms as "%s"', (durationMs, expected) => {
   expect(formatDuration(durationMs)).toBe(expected);
+});
+
+it('groups items by calendar day', () => {
+  const times = [NOW, NOW - MINUTE_MS, NOW - HOUR_MS];
+
+  expect(groupByDayLabel(times, (time) => time, NOW)).toEqual([
+    ['Today', [NOW, NOW - MINUTE_MS]],
+    ['Yesterday', [NOW - HOUR_MS]],
+  ]);
 });

@@ -36,6 +36,20 @@ export function formatDayLabel(time: number, now: number): string {
   return formatDate(time, now);
 }
 
+/** Groups `items` by their `formatDayLabel`, and keeps their order. */
+export function groupByDayLabel<Item>(
+  items: readonly Item[],
+  getTime: (item: Item) => number,
+  now: number,
+): [dayLabel: string, items: Item[]][] {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    const dayLabel = formatDayLabel(getTime(item), now);
+    groups.set(dayLabel, [...(groups.get(dayLabel) ?? []), item]);
+  }
+  return [...groups];
+}
+
 /** The date in the user's locale; the year appears when it differs from that of `now`. */
 export function formatDate(time: number, now: number): string {
   const year = isSameYear(time, now) ? undefined : 'numeric';

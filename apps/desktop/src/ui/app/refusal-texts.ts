@@ -37,8 +37,8 @@ export function describeRefusal(
       return {
         illustration: 'off',
         tone: 'info',
-        title: `${featureName} is turned off`,
-        fix: `Open Nearside on your phone and turn on ${featureName} on the Home screen.`,
+        title: 'Turned off on your phone',
+        fix: `Open Nearside on your phone, go to Home, and turn on “${featureName}”.`,
       };
     case 'permission_needed': {
       const names = listMissingPermissions(phone, feature, requirements).map(
@@ -56,14 +56,14 @@ export function describeRefusal(
         illustration: 'unsupported',
         tone: 'neutral',
         title: 'Not supported on this phone',
-        fix: `${featureName} works only on supported models, and ${phone.profile?.model || 'your phone'} is not on the list.`,
+        fix: `“${featureName}” works only on supported models, and ${phone.profile?.model || 'your phone'} is not on the list.`,
       };
     case 'local_network_required':
       return {
         illustration: 'network',
         tone: 'info',
         title: 'Local network required',
-        fix: `${featureName} does not work through the relay. Connect your phone and this computer to the same network.`,
+        fix: `“${featureName}” does not work through the relay. Connect your phone and this computer to the same network.`,
       };
   }
 }

@@ -8,7 +8,7 @@
     border-radius: var(--radius-pill);
     background: var(--color-accent);
     color: var(--color-on-accent);
-    font: 700 11px/18px var(--font-family-mono);
+    font: 700 var(--text-label)/18px var(--font-family-mono);
     text-align: center;
   }
   .pill {

@@ -19,8 +19,8 @@
     flex: none;
     align-items: center;
     gap: var(--space-sm);
-    min-height: 64px;
-    padding: var(--space-sm) var(--space-lg);
+    min-height: 70px;
+    padding: var(--space-md) var(--space-lg);
   }
   .titles {
     flex: 1;

@@ -12,7 +12,7 @@ interface SplitPaneProps {
 export function SplitPane({
   start,
   end,
-  columns = 'clamp(240px, 34%, 360px) 1fr',
+  columns = 'clamp(272px, 34%, 360px) minmax(0, 1fr)',
 }: SplitPaneProps) {
   return (
     <div className={styles.split} style={{ gridTemplateColumns: columns }}>

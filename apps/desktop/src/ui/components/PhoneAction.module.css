@@ -33,4 +33,16 @@
   .action[aria-pressed='true'] > svg {
     color: inherit;
   }
+  @media (height < 720px) {
+    .action {
+      display: flex;
+      flex: auto;
+      align-items: center;
+      justify-content: center;
+      padding: 7px var(--space-xs);
+    }
+    .action > svg {
+      font-size: 15px;
+    }
+  }
 }

@@ -31,4 +31,8 @@
   .topEnd {
     position-area: top span-left;
   }
+  .left {
+    margin: 0 var(--space-md);
+    position-area: left span-top;
+  }
 }

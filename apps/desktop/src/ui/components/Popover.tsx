@@ -13,7 +13,7 @@ export interface PopoverProps extends Pick<ComponentProps<'div'>, 'className' | 
   label: string;
   role?: 'menu' | 'dialog';
   /** The preferred side and alignment; the popover flips when it does not fit. */
-  placement?: 'bottomStart' | 'bottomEnd' | 'topStart' | 'topEnd';
+  placement?: 'bottomStart' | 'bottomEnd' | 'topStart' | 'topEnd' | 'left';
   renderTrigger(props: TriggerProps): ReactNode;
   /** Rendered only while the popover is open. */
   children(close: () => void): ReactNode;

@@ -5,9 +5,7 @@
     gap: 10px;
   }
   .card {
-    border: 1px solid var(--color-hairline);
-    border-radius: 12px;
-    background: var(--color-card);
+    composes: card from global;
   }
   .card > * + * {
     border-top: 1px solid var(--color-hairline);

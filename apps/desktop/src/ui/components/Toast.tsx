@@ -6,6 +6,7 @@ import { Button, IconButton } from './Button';
 import { useOpenModals } from './open-modals';
 import styles from './Toast.module.css';
 import { TONE_ICONS, type Tone } from './tone';
+import { useFullScreenElement } from './use-full-screen-element';
 
 const TOAST_DURATION_MS = 6000;
 const MAX_TOAST_COUNT = 3;
@@ -77,9 +78,11 @@ export function ToastHost() {
   const toasts = useToasts((state) => state.toasts);
   const hostRef = useRef<HTMLElement>(null);
 
-  // Everything outside the topmost modal is inert, so the toasts move into it.
+  // Everything outside the topmost modal or the full-screen element is inert, so the toasts move into it.
   const modal = useOpenModals((modals) => modals.at(-1));
-  useEffect(() => void hostRef.current?.togglePopover(true), [modal]);
+  const fullScreenElement = useFullScreenElement();
+  const container = modal ?? fullScreenElement;
+  useEffect(() => void hostRef.current?.togglePopover(true), [container]);
 
   const host = (
     <section
@@ -94,5 +97,5 @@ export function ToastHost() {
       ))}
     </section>
   );
-  return modal ? createPortal(host, modal) : host;
+  return container ? createPortal(host, container) : host;
 }

@@ -21,3 +21,4 @@ export * from './Spinner';
 export * from './Switch';
 export * from './Toast';
 export * from './tone';
+export * from './use-full-screen-element';

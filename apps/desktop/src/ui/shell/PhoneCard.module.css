@@ -16,6 +16,10 @@
   gap: 10px;
   padding-left: 2px;
 }
+.identity > svg {
+  width: clamp(44px, min(4.3vw, 7vh), 54px);
+  height: auto;
+}
 .text {
   flex: 1;
   min-width: 0;
@@ -74,4 +78,13 @@
 .details:empty,
 .actions:empty {
   display: none;
+}
+@media (height < 720px) {
+  .card {
+    gap: var(--space-sm);
+    padding-block: var(--space-sm) 10px;
+  }
+  .details {
+    margin-top: var(--space-xs);
+  }
 }

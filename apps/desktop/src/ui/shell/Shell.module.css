@@ -1,7 +1,7 @@
 .shell {
   display: grid;
   flex: 1;
-  grid-template: minmax(0, 1fr) / clamp(280px, 24vw, 340px) minmax(0, 1fr);
+  grid-template: minmax(0, 1fr) / clamp(270px, 24vw, 340px) minmax(0, 1fr);
   min-height: 0;
   background: var(--color-bar);
 }
@@ -25,6 +25,8 @@
   flex: 1;
   gap: var(--space-md);
   overflow: hidden auto;
+  /* Keeps the focused control clear of a section that sticks to the bottom. */
+  scroll-padding-bottom: 72px;
 }
 .content {
   container: content / inline-size;
@@ -40,6 +42,14 @@
   border-top-left-radius: var(--radius-lg);
   background: var(--color-page);
   outline: none;
+}
+.framedPage > * {
+  animation: fade-in var(--motion-quick);
+}
+@keyframes fade-in {
+  from {
+    opacity: 0;
+  }
 }
 .skip {
   position: absolute;

@@ -61,6 +61,17 @@
 .tab[aria-current] > svg {
   color: var(--color-accent);
 }
+.badge {
+  display: flex;
+}
+.badge > * {
+  min-height: 18px;
+  padding-inline: 5px;
+  line-height: 18px;
+}
+.badge:empty {
+  display: none;
+}
 .search {
   composes: control;
   width: clamp(170px, 19cqw, 260px);
@@ -83,7 +94,7 @@
   color: var(--color-accent);
 }
 
-@container content (width < 1080px) {
+@container content (width < 1130px) {
   .search {
     justify-content: center;
     width: 36px;
@@ -95,21 +106,23 @@
     display: none;
   }
 }
-@container content (width < 920px) {
+@container content (width < 950px) {
   .tab {
     gap: 6px;
     padding: 0 10px;
+  }
+  .tab::after {
+    inset-inline: 10px;
   }
   .tab > svg {
     display: none;
   }
 }
-@container content (width < 720px) {
-  .tab {
-    gap: var(--space-xs);
-    padding: 0 6px;
-  }
-  .tab::after {
-    inset-inline: 6px;
+/* Badges move above their labels, so that all tabs fit however many badges show. */
+@container content (width < 790px) {
+  .badge {
+    position: absolute;
+    top: -6px;
+    right: -5px;
   }
 }

@@ -47,9 +47,11 @@ export function TopBar({ pairingId, currentPage }: TopBarProps) {
             <Icon aria-hidden />
             {label}
             {Badge && (
-              <SlotBoundary key={pairingId}>
-                <Badge pairingId={pairingId} />
-              </SlotBoundary>
+              <span className={styles.badge}>
+                <SlotBoundary key={pairingId}>
+                  <Badge pairingId={pairingId} />
+                </SlotBoundary>
+              </span>
             )}
           </PageLink>
         ))}

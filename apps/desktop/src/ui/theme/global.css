@@ -106,3 +106,11 @@
     transition: none !important;
   }
 }
+
+@layer components {
+  .card {
+    border: 1px solid var(--color-hairline);
+    border-radius: 12px;
+    background: var(--color-card);
+  }
+}

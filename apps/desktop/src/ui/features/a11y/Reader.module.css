@@ -37,6 +37,11 @@
   color: var(--tone);
   font-size: 24px;
 }
+/* Aligns with the text beside the icon tile. */
+.start {
+  align-self: start;
+  margin-inline-start: calc(48px + var(--space-lg));
+}
 .clamped {
   display: -webkit-box;
   overflow: hidden;

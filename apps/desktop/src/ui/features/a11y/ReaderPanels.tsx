@@ -44,6 +44,7 @@ export function StartPanel({ session, state: { endText } }: PanelProps) {
               size="large"
               icon={IoPlay}
               ref={startButtonRef}
+              className={styles.start}
               aria-description={`Your keys then go to the phone, until you press ${formatShortcut(LEAVE_SHORTCUT)}.`}
               onClick={session.start}
             >

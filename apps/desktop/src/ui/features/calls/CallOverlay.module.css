@@ -1,36 +1,23 @@
-.stack {
+.banners {
   position: fixed;
+  inset: 68px 0 auto;
   z-index: 5;
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: var(--space-sm);
-}
-.banners {
-  composes: stack;
-  inset: 68px 0 auto;
   width: min(560px, 100vw - 2 * var(--space-lg));
   margin-inline: auto;
-}
-/* A bar stays for the whole call, so it covers the sidebar's lower end and none of a tab. */
-.bars {
-  composes: stack;
-  bottom: var(--space-md);
-  left: var(--space-md);
-  width: calc(clamp(280px, 24vw, 340px) - 2 * var(--space-md));
-}
-.banner,
-.bar {
-  border: 1px solid var(--color-success);
-  border-radius: var(--radius-lg);
-  background: var(--color-card);
-  box-shadow: var(--shadow-overlay);
-  animation: enter var(--motion-transition);
 }
 .banner {
   display: flex;
   align-items: center;
   gap: var(--space-lg);
   padding: var(--space-lg);
+  border: 1px solid var(--color-success);
+  border-radius: var(--radius-lg);
+  background: var(--color-card);
+  box-shadow: var(--shadow-overlay);
+  animation: enter var(--motion-transition);
 }
 .caller {
   display: flex;
@@ -64,31 +51,6 @@
   display: flex;
   flex: none;
   gap: var(--space-sm);
-}
-.bar {
-  display: flex;
-  align-items: center;
-  gap: var(--space-xs);
-  padding: 6px var(--space-sm) 6px 6px;
-}
-.summary {
-  display: flex;
-  flex: 1;
-  align-items: center;
-  gap: var(--space-sm);
-  min-width: 0;
-  padding: var(--space-xs);
-  border-radius: var(--radius-md);
-  font-weight: 600;
-}
-.summary:hover {
-  background: var(--color-pressed);
-}
-.status {
-  flex: none;
-  margin-left: auto;
-  color: var(--color-success);
-  font: var(--font-mono);
 }
 @media (prefers-reduced-motion: no-preference) {
   .pulse {

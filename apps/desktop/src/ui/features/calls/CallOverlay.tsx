@@ -1,13 +1,11 @@
-import type { ComponentType } from 'react';
 import { IoCall } from 'react-icons/io5';
 import type { PhoneSummary } from '../../api';
-import { navigate, usePhones, useRoute, useShortcut, type PhoneProps } from '../../app';
-import { Button, IconButton } from '../../components';
+import { usePhones, useShortcut, type PhoneProps } from '../../app';
+import { Button } from '../../components';
 import { describeNumber } from '../contacts';
 import { ANSWER_SHORTCUT, answerCall, END_SHORTCUT, endCall, useSetupDialog } from './call-actions';
 import { CallerAvatar } from './CallerAvatar';
 import styles from './CallOverlay.module.css';
-import { CallStatus } from './CallStatus';
 import { HangUpIcon } from './HangUpIcon';
 import { SetupDialog } from './SetupDialog';
 import { type CallView, type Line, useLine } from './use-line';
@@ -17,16 +15,12 @@ interface PhoneCallProps {
   isSelected: boolean;
 }
 
-interface CallProps extends PhoneProps {
-  call: CallView;
-}
-
 function IncomingCallBanner({
   pairingId,
   call,
   line,
   phoneName,
-}: CallProps & { line: Line; phoneName: string | null }) {
+}: PhoneProps & { call: CallView; line: Line; phoneName: string | null }) {
   const { person } = call;
   const title = line.currentCall ? 'Call waiting' : 'Incoming call';
   const answerLabel = line.unavailableReason ? 'Answer on phone' : 'Answer';
@@ -50,31 +44,6 @@ function IncomingCallBanner({
           {line.currentCall ? 'Hold and answer' : answerLabel}
         </Button>
       </div>
-    </section>
-  );
-}
-
-function OngoingCallBar({ pairingId, call }: CallProps) {
-  return (
-    <section aria-label="Ongoing call" className={styles.bar}>
-      <button
-        type="button"
-        title="Show the call"
-        className={styles.summary}
-        onClick={() => navigate('calls', { phone: pairingId })}
-      >
-        <CallerAvatar pairingId={pairingId} person={call.person} size={32} />
-        <bdi className="truncate">{call.person.displayName}</bdi>
-        <span className={styles.status}>
-          <CallStatus call={call} />
-        </span>
-      </button>
-      <IconButton
-        variant="danger"
-        icon={HangUpIcon}
-        label="Hang up"
-        onClick={() => endCall(pairingId, call.id)}
-      />
     </section>
   );
 }
@@ -104,26 +73,21 @@ function PhoneBanner({ phone, isSelected }: PhoneCallProps) {
   );
 }
 
-function PhoneBar({ phone: { pairingId }, isSelected }: PhoneCallProps) {
-  const { currentCall } = useLine(pairingId);
-  const isInCallViewShown = useRoute((route) => route.page === 'calls') && isSelected;
-  if (!currentCall || isInCallViewShown) return null;
-  return <OngoingCallBar pairingId={pairingId} call={currentCall} />;
-}
-
-/** The calls of every phone, above every page. */
+/** The incoming calls of every phone, above every page. */
 export function CallOverlay({ pairingId }: PhoneProps) {
   const setupRequest = useSetupDialog((state) => state.request);
   const phones = usePhones();
-  const renderPhones = (Component: ComponentType<PhoneCallProps>) =>
-    phones.map((phone) => (
-      <Component key={phone.pairingId} phone={phone} isSelected={phone.pairingId === pairingId} />
-    ));
-
   return (
     <>
-      <div className={styles.banners}>{renderPhones(PhoneBanner)}</div>
-      <div className={styles.bars}>{renderPhones(PhoneBar)}</div>
+      <div className={styles.banners}>
+        {phones.map((phone) => (
+          <PhoneBanner
+            key={phone.pairingId}
+            phone={phone}
+            isSelected={phone.pairingId === pairingId}
+          />
+        ))}
+      </div>
       {setupRequest && <SetupDialog {...setupRequest} />}
     </>
   );

@@ -43,10 +43,6 @@
 .numberField [role='listbox'] {
   width: 100%;
 }
-/* The keypad also changes the text, and the suggestions would cover it. */
-.numberField:not(:focus-within) [role='listbox'] {
-  display: none;
-}
 .identity {
   display: grid;
   justify-items: center;

@@ -1,7 +1,6 @@
-import { formatDayLabel } from '@nearside/design';
+import { groupByDayLabel } from '@nearside/design';
 import { useSubscription } from '@trpc/tanstack-react-query';
 import { useEffect, useState } from 'react';
-import type { RecentCallView } from '../../../main/features/calls/views';
 import { api, trpc } from '../../api';
 import { type PhoneProps, showErrorToast, useNow } from '../../app';
 import {
@@ -25,15 +24,6 @@ const EMPTY_TEXTS = {
   all: { title: 'No recent calls', description: 'Calls that you make and get appear here.' },
   missed: { title: 'No missed calls', description: 'You are all caught up.' },
 };
-
-function groupByDay(calls: RecentCallView[], now: number) {
-  const groups = new Map<string, RecentCallView[]>();
-  for (const call of calls) {
-    const dayLabel = formatDayLabel(call.startedAt, now);
-    groups.set(dayLabel, [...(groups.get(dayLabel) ?? []), call]);
-  }
-  return [...groups];
-}
 
 export function RecentCalls({ pairingId, isLineBusy }: PhoneProps & { isLineBusy: boolean }) {
   const [filter, setFilter] = useState<Filter>('all');
@@ -60,7 +50,7 @@ export function RecentCalls({ pairingId, isLineBusy }: PhoneProps & { isLineBusy
       {calls?.length === 0 && <EmptyState illustration="calls" {...EMPTY_TEXTS[filter]} />}
       {calls && calls.length > 0 && (
         <section aria-label="Recent calls" tabIndex={0} className={styles.list}>
-          {groupByDay(calls, now).map(([dayLabel, dayCalls]) => (
+          {groupByDayLabel(calls, (call) => call.startedAt, now).map(([dayLabel, dayCalls]) => (
             <div key={dayLabel} className={styles.day}>
               <SectionLabel>{dayLabel}</SectionLabel>
               <ul>

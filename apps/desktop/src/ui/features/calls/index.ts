@@ -1,30 +1,23 @@
 import { lazy } from 'react';
 import { IoCall, IoCallOutline, IoKeypadOutline } from 'react-icons/io5';
-import { api } from '../../api';
 import { type FeatureUi, navigate, type SearchSource } from '../../app';
-import { describeNumber } from '../contacts/people';
+import { createPeopleSearch, describeNumber } from '../contacts/people';
 import { ANSWER_SHORTCUT, END_SHORTCUT, placeCall } from './call-actions';
 import { CallOverlay } from './CallOverlay';
 import { MissedBadge } from './MissedBadge';
+import { OngoingCalls } from './OngoingCalls';
 
 const RESULT_COUNT = 3;
 
 const callSource: SearchSource = {
   label: 'Call',
   feature: 'calls',
-  async search(query, { pairingId, signal }) {
-    const people = await api.contacts.search.query(
-      { pairingId, query, limit: RESULT_COUNT },
-      { signal },
-    );
-    return people.map((person) => ({
-      id: `${person.displayName} ${person.address}`,
-      title: `Call ${person.displayName}`,
-      subtitle: person.isContact ? describeNumber(person) : undefined,
-      icon: IoCall,
-      onSelect: () => placeCall(pairingId, person.address),
-    }));
-  },
+  search: createPeopleSearch(RESULT_COUNT, (person, pairingId) => ({
+    title: `Call ${person.displayName}`,
+    subtitle: person.isContact ? describeNumber(person) : undefined,
+    icon: IoCall,
+    onSelect: () => placeCall(pairingId, person.address),
+  })),
 };
 
 export const callsUi: FeatureUi = {
@@ -38,6 +31,7 @@ export const callsUi: FeatureUi = {
     Component: lazy(async () => ({ default: (await import('./CallsTab')).CallsTab })),
   },
   Overlay: CallOverlay,
+  sidebarSection: { order: 30, Component: OngoingCalls },
   searchSources: [callSource],
   commands: [
     {

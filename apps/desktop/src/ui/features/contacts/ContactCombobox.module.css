@@ -4,15 +4,13 @@
   min-width: 180px;
 }
 .list {
+  composes: card from global;
   position: absolute;
   z-index: 2;
   top: calc(100% + 6px);
   right: 0;
   width: max(100%, 280px);
   padding: 6px;
-  border: 1px solid var(--color-hairline);
-  border-radius: 12px;
-  background: var(--color-card);
   box-shadow: var(--shadow-overlay);
 }
 .option {

@@ -4,7 +4,7 @@ import { queryClient, trpc } from '../../api';
 import { showErrorToast } from '../../app';
 import { TextField } from '../../components';
 import styles from './ContactCombobox.module.css';
-import { describeNumber, type Person } from './people';
+import { describeNumber, getPersonKey, type Person } from './people';
 import { PersonAvatar } from './PersonAvatar';
 
 const SUGGESTION_COUNT = 6;
@@ -33,7 +33,8 @@ export function ContactCombobox({
 }: ContactComboboxProps) {
   const listId = useId();
   const [activeIndex, setActiveIndex] = useState(0);
-  const [isDismissed, setIsDismissed] = useState(false);
+  // Dismissed until the first focus, since a keypad can change `query` from outside.
+  const [isDismissed, setIsDismissed] = useState(true);
   const hasQuery = query.trim() !== '';
   const searchOptions = trpc.contacts.search.queryOptions({
     pairingId,
@@ -96,7 +97,7 @@ export function ContactCombobox({
       >
         {people.map((person, index) => (
           <li
-            key={`${person.displayName} ${person.address}`}
+            key={getPersonKey(person)}
             id={`${listId}-${index}`}
             role="option"
             aria-selected={index === activeIndex}

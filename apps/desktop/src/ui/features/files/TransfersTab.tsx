@@ -1,4 +1,4 @@
-import { formatDayLabel } from '@nearside/design';
+import { groupByDayLabel } from '@nearside/design';
 import { formatFileCount, isFinalStatus, type TransferJob } from '@nearside/link/transfer';
 import { getErrorText } from '@nearside/protocol';
 import {
@@ -28,15 +28,6 @@ import styles from './Transfers.module.css';
 import { useJobs } from './use-jobs';
 
 /** Jobs stay in their day's group when they finish, so that no row moves under the pointer. */
-function groupByDay(jobs: TransferJob[], now: number): [label: string, jobs: TransferJob[]][] {
-  const groups = new Map<string, TransferJob[]>();
-  for (const job of jobs) {
-    const label = formatDayLabel(job.createdAt, now);
-    groups.set(label, [...(groups.get(label) ?? []), job]);
-  }
-  return [...groups];
-}
-
 function PreparationRow({ fileCount, progress, cancel }: Preparation) {
   const title = `Preparing ${formatFileCount(fileCount)}`;
   return (
@@ -83,7 +74,7 @@ function JobList({ pairingId, jobs }: PhoneProps & { jobs: TransferJob[] }) {
           ))}
         </ul>
       )}
-      {groupByDay(jobs, now).map(([label, dayJobs]) => (
+      {groupByDayLabel(jobs, (job) => job.createdAt, now).map(([label, dayJobs]) => (
         <section key={label}>
           <SectionLabel>{label}</SectionLabel>
           <ul className={styles.jobs}>

@@ -4,24 +4,25 @@
 }
 
 .card {
+  composes: card from global;
   display: grid;
   flex: none;
-  grid-template-columns: minmax(0, 1fr);
+  grid-template-columns: minmax(0, 1fr) auto;
+  align-items: center;
+  column-gap: var(--space-sm);
   margin-inline: var(--space-md);
-  padding: var(--space-xs) var(--space-md) var(--space-md);
-  border: 1px solid var(--color-hairline);
-  border-radius: var(--radius-md);
-  background: var(--color-card);
+  padding: 2px var(--space-md) 10px;
 }
 .header {
   display: flex;
+  grid-column: 1 / -1;
   align-items: center;
-  gap: 6px;
   margin-inline-end: calc(-1 * var(--space-sm));
   color: var(--color-text-secondary);
   font: var(--font-caption);
 }
 .header > svg {
+  margin-inline-end: 6px;
   color: var(--color-accent);
   font-size: 16px;
 }
@@ -30,7 +31,7 @@
 }
 .address {
   display: grid;
-  gap: 2px;
+  grid-template-columns: minmax(0, 1fr);
 }
 /* The host is never truncated, since its end identifies the site. */
 .address > strong {
@@ -40,12 +41,4 @@
 .address > span {
   color: var(--color-text-secondary);
   font: var(--font-caption);
-}
-.actions {
-  display: flex;
-  gap: 6px;
-  margin-block-start: 10px;
-}
-.actions > * {
-  flex: 1;
 }

@@ -18,7 +18,8 @@ export function ReceivedLinkCard({ pairingId }: PhoneProps) {
     <section aria-label="Link from your phone" className={styles.card}>
       <div className={styles.header}>
         <IoLinkOutline aria-hidden />
-        <span>Link from your phone{links.length > 1 && ` · 1 of ${links.length}`}</span>
+        <span>{links.length > 1 ? `Link 1 of ${links.length}` : 'Link from your phone'}</span>
+        <CopyButton key={id} text={url} label="Copy link" size="small" isIconOnly />
         <IconButton
           icon={IoClose}
           label="Dismiss link"
@@ -32,18 +33,15 @@ export function ReceivedLinkCard({ pairingId }: PhoneProps) {
           {url}
         </span>
       </div>
-      <div className={styles.actions}>
-        <Button
-          variant="primary"
-          size="small"
-          icon={IoOpenOutline}
-          isLoading={open.isPending}
-          onClick={() => open.mutate({ pairingId, id })}
-        >
-          Open
-        </Button>
-        <CopyButton key={id} text={url} label="Copy link" size="small" />
-      </div>
+      <Button
+        variant="primary"
+        size="small"
+        icon={IoOpenOutline}
+        isLoading={open.isPending}
+        onClick={() => open.mutate({ pairingId, id })}
+      >
+        Open
+      </Button>
     </section>
   );
 }

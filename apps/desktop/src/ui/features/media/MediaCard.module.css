@@ -1,13 +1,11 @@
 .card {
+  composes: card from global;
   display: grid;
   flex: none;
   grid-template-columns: minmax(0, 1fr);
   gap: 6px;
   margin-inline: var(--space-md);
   padding: 10px var(--space-md) var(--space-sm);
-  border: 1px solid var(--color-hairline);
-  border-radius: 12px;
-  background: var(--color-card);
 }
 .track {
   display: flex;

@@ -13,8 +13,8 @@
   inset-inline: 0;
   display: flex;
   align-items: center;
-  gap: var(--space-md);
-  padding-inline: 10px;
+  gap: 10px;
+  padding-inline: var(--space-sm);
   border-radius: 12px;
   cursor: pointer;
   user-select: none;
@@ -25,6 +25,15 @@
 }
 .row[aria-selected='true'] {
   background: var(--color-accent-soft);
+}
+/* The tints of a hovered and a selected row are alike, so the selection also has a marker. */
+.row[aria-selected='true']::before {
+  content: '';
+  position: absolute;
+  inset: 22px auto 22px 0;
+  width: 3px;
+  border-radius: var(--radius-pill);
+  background: var(--color-accent);
 }
 .list:focus-visible:has(.row[aria-selected='true']) {
   outline: none;

@@ -36,7 +36,7 @@ export function ConversationSummary({ pairingId, row, now, isSelected }: Convers
 
   return (
     <>
-      <ConversationAvatar pairingId={pairingId} participants={row.participants} size={44} />
+      <ConversationAvatar pairingId={pairingId} participants={row.participants} size={40} />
       <div className={styles.summary} data-unread={row.unreadCount > 0 || undefined}>
         <div className={styles.line}>
           <span className={styles.title}>

@@ -1,7 +1,7 @@
 import { IoPeople } from 'react-icons/io5';
 import { api } from '../../api';
 import type { SearchSource } from '../../app';
-import { describeNumber, getAvatarUrl } from '../contacts/people';
+import { createPeopleSearch, describeNumber, getAvatarUrl } from '../contacts/people';
 import { openConversation, openNewMessage } from './routes';
 
 const RESULT_COUNT = 8;
@@ -29,17 +29,10 @@ export const conversationSource: SearchSource = {
 export const contactSource: SearchSource = {
   label: 'Contacts',
   feature: 'messages',
-  async search(query, { pairingId, signal }) {
-    const people = await api.contacts.search.query(
-      { pairingId, query, limit: RESULT_COUNT },
-      { signal },
-    );
-    return people.map((person) => ({
-      id: `${person.displayName} ${person.address}`,
-      title: person.displayName,
-      subtitle: person.isContact ? describeNumber(person) : 'Send a text to this number',
-      imageUrl: getAvatarUrl(pairingId, person),
-      onSelect: () => openNewMessage(person.address),
-    }));
-  },
+  search: createPeopleSearch(RESULT_COUNT, (person, pairingId) => ({
+    title: person.displayName,
+    subtitle: person.isContact ? describeNumber(person) : 'Send a text to this number',
+    imageUrl: getAvatarUrl(pairingId, person),
+    onSelect: () => openNewMessage(person.address),
+  })),
 };

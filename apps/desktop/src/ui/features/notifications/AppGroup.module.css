@@ -1,9 +1,7 @@
 .group {
+  composes: card from global;
   flex: none;
   overflow: clip;
-  border: 1px solid var(--color-hairline);
-  border-radius: 12px;
-  background: var(--color-card);
 }
 .header {
   display: flex;

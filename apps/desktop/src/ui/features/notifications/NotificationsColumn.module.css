@@ -35,3 +35,14 @@
   color: var(--color-text-secondary);
   font: var(--font-caption);
 }
+/* A short window leaves too little height for a list of its own, so the whole sidebar scrolls. */
+@media (height < 720px) {
+  .column {
+    flex: 1 0 auto;
+    min-height: 0;
+  }
+  .groups {
+    flex: none;
+    overflow: visible;
+  }
+}

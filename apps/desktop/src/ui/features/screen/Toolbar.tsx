@@ -1,5 +1,4 @@
 import type { NavigationAction, Rect } from '@nearside/protocol/features/control';
-import { useSyncExternalStore } from 'react';
 import type { IconType } from 'react-icons';
 import {
   IoCameraOutline,
@@ -14,7 +13,7 @@ import {
   IoSquareOutline,
   IoStop,
 } from 'react-icons/io5';
-import { IconButton, Popover } from '../../components';
+import { IconButton, Popover, useFullScreenElement } from '../../components';
 import { chooseAndSendFiles } from '../files/send-files';
 import { ControlsHelp } from './ControlsHelp';
 import { saveScreenshot } from './screenshot';
@@ -28,11 +27,6 @@ const NAVIGATION_BUTTONS: { action: NavigationAction; label: string; icon: IconT
   { action: 'notifications', label: 'Notification shade', icon: IoNotificationsOutline },
 ];
 
-function subscribeToFullScreen(listener: () => void) {
-  document.addEventListener('fullscreenchange', listener);
-  return () => document.removeEventListener('fullscreenchange', listener);
-}
-
 interface ToolbarProps {
   viewer: Viewer;
   region: Rect;
@@ -43,10 +37,7 @@ interface ToolbarProps {
 }
 
 export function Toolbar({ viewer, region, canNavigate, onFullScreen, onPopOut }: ToolbarProps) {
-  const isFullScreen = useSyncExternalStore(
-    subscribeToFullScreen,
-    () => document.fullscreenElement !== null,
-  );
+  const isFullScreen = useFullScreenElement() !== null;
   // The other buttons would take an app window's app off the screen.
   const navigationButtons = NAVIGATION_BUTTONS.filter(
     ({ action }) => viewer.packageName === null || action === 'back',
@@ -58,7 +49,13 @@ export function Toolbar({ viewer, region, canNavigate, onFullScreen, onPopOut }:
   }
 
   return (
-    <div role="group" aria-label="Phone controls" className={styles.toolbar}>
+    <div
+      role="group"
+      aria-label="Phone controls"
+      className={styles.toolbar}
+      // A click leaves the focus on the picture, so that typing still reaches the phone.
+      onMouseDown={(event) => event.preventDefault()}
+    >
       {navigationButtons.map(({ action, label, icon }) => (
         <IconButton
           key={action}
@@ -89,6 +86,7 @@ export function Toolbar({ viewer, region, canNavigate, onFullScreen, onPopOut }:
       )}
       <Popover
         label="Controls"
+        placement="left"
         renderTrigger={(props) => (
           <IconButton icon={IoHelpCircleOutline} label="Controls" {...props} />
         )}
