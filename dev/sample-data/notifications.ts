@@ -6,6 +6,7 @@ import { drawPortrait } from './drawings';
 
 export const CHAT_APP = { appPackage: 'org.example.chat', appLabel: 'Chatter' };
 export const BANK_APP = { appPackage: 'org.example.bank', appLabel: 'Harbor Bank' };
+export const GALLERY_APP = { appPackage: 'org.example.gallery', appLabel: 'Gallery' };
 const MAIL_APP = { appPackage: 'org.example.mail', appLabel: 'Postbox' };
 const WEATHER_APP = { appPackage: 'org.example.weather', appLabel: 'Skyline Weather' };
 const BIKE_APP = { appPackage: 'org.example.bikes', appLabel: 'Vélo Cité' };

@@ -14,8 +14,8 @@ import {
 } from './controls';
 
 const BLUETOOTH_LABELS: Record<BluetoothStatus, string> = {
-  connected: 'Connected to the computer',
-  notConnected: 'Paired, not connected',
+  connected: 'Connected',
+  notConnected: 'Only paired',
   notPaired: 'Not paired',
   off: 'Off',
 };

@@ -26,7 +26,7 @@ export function CameraSection({ phone: { camera } }: SectionProps) {
       <Note>
         {isCodeMissing
           ? 'The computer shows no code. Open its pairing page, or refresh the code there.'
-          : 'Open the scanner in the app, then point the camera.'}
+          : 'Start here: tap “Pair with computer” in the app, then point the camera.'}
       </Note>
       <Row>
         <Button label="Point at the computer’s code" onClick={showComputerCode} />

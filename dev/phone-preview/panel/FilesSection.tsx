@@ -57,10 +57,12 @@ export function FilesSection({ phone }: SectionProps) {
 
   return (
     <Section title="Files and sharing">
-      <FileButton
-        label="Share files"
-        onChoose={async (chosenFiles) => share(await addDocuments(phone, chosenFiles))}
-      />
+      <Row>
+        <FileButton
+          label="Share files"
+          onChoose={async (chosenFiles) => share(await addDocuments(phone, chosenFiles))}
+        />
+      </Row>
       <TextForm
         fields={{
           text: { label: 'Text or link to share', initialValue: 'https://example.com/recipe' },

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { BANK_APP, CHAT_ACTIONS, CHAT_APP } from '../../sample-data/notifications';
+import { BANK_APP, CHAT_ACTIONS, CHAT_APP, GALLERY_APP } from '../../sample-data/notifications';
 import { Button, Note, Row, Section, type SectionProps, TextForm, Toggle } from './controls';
 
 const BURST_UPDATE_COUNT = 500;
@@ -19,7 +19,12 @@ export function NotificationsSection({ phone }: SectionProps) {
 
   function postBurst() {
     for (let index = 1; index <= BURST_UPDATE_COUNT; index++) {
-      post({ key: 'burst', title: 'Backing up', text: `${index} of ${BURST_UPDATE_COUNT} files` });
+      post({
+        ...GALLERY_APP,
+        key: 'burst',
+        title: 'Backing up',
+        text: `${index} of ${BURST_UPDATE_COUNT} files`,
+      });
     }
   }
 
@@ -41,7 +46,7 @@ export function NotificationsSection({ phone }: SectionProps) {
           }
         />
         <Button
-          label="Post a redacted one"
+          label="Post one redacted in French"
           onClick={() =>
             post({
               ...BANK_APP,

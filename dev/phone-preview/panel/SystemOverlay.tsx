@@ -37,7 +37,9 @@ export function SystemOverlay({ phone: { permissions, lifecycle } }: SectionProp
   if (!isScreenOn) {
     return (
       <div className="system-overlay opaque">
-        <Button label="Unlock" onClick={() => lifecycle.setScreenOn(true)} />
+        <Section title="The phone is locked">
+          <Button label="Unlock" onClick={() => lifecycle.setScreenOn(true)} />
+        </Section>
       </div>
     );
   }
@@ -51,7 +53,10 @@ export function SystemOverlay({ phone: { permissions, lifecycle } }: SectionProp
   if (isAppOpen) return null;
   return (
     <div className="system-overlay opaque">
-      <Button label="Open Nearside" onClick={() => lifecycle.setAppOpen(true)} />
+      <Section title="Nearside is in the background">
+        <Note>The phone’s other apps appear only on the computer, in Screen, Apps and Reader.</Note>
+        <Button label="Open Nearside" onClick={() => lifecycle.setAppOpen(true)} />
+      </Section>
     </div>
   );
 }

@@ -21,6 +21,7 @@ import { CallsSection } from './CallsSection';
 /** The panel's sections, in the order shown. */
 export const SECTIONS: ComponentType<SectionProps>[] = [
   CameraSection,
+  NetworkSection,
   MessagesSection,
   CallsSection,
   NotificationsSection,
@@ -32,7 +33,6 @@ export const SECTIONS: ComponentType<SectionProps>[] = [
   ReaderSection,
   RingerSection,
   BatterySection,
-  NetworkSection,
   DeviceSection,
   ShadeSection,
   PermissionsSection,
