@@ -1,21 +1,13 @@
 import { OFFER_LIFETIME_MS } from '@nearside/protocol';
-import type { Page } from '@playwright/test';
-import { captureDesktop } from '../support/capture';
+import { captureDesktop, captureDesktopSizes } from '../support/capture';
 import { test } from '../support/playwright';
-
-async function captureBothWidths(page: Page, name: string) {
-  await page.setViewportSize({ width: 900, height: 620 });
-  await captureDesktop(page, `${name}-narrow`);
-  await page.setViewportSize({ width: 1280, height: 800 });
-  await captureDesktop(page, name);
-}
 
 test.use({ hasSampleData: true });
 
 test('pairing', async ({ desktopPage, desktop, nodePhone, testbed }) => {
   const manualCode = desktopPage.getByRole('code');
   await manualCode.waitFor();
-  await captureBothWidths(desktopPage, 'pairing');
+  await captureDesktopSizes(desktopPage, 'pairing');
 
   await testbed.clock.advance(OFFER_LIFETIME_MS);
   await desktopPage.getByText('Code expired').waitFor();
@@ -36,7 +28,7 @@ test('shell', async ({ pairNodePhone, openDesktop, desktopPage }) => {
   await pairNodePhone();
   await openDesktop();
   await desktopPage.getByRole('region', { name: 'Phone status' }).waitFor();
-  await captureBothWidths(desktopPage, 'shell');
+  await captureDesktopSizes(desktopPage, 'shell');
 
   await desktopPage.keyboard.press('ControlOrMeta+k');
   await captureDesktop(desktopPage, 'search');
@@ -47,7 +39,7 @@ test('shell', async ({ pairNodePhone, openDesktop, desktopPage }) => {
   await desktopPage.keyboard.press('Escape');
 
   await desktopPage.keyboard.press('ControlOrMeta+Comma');
-  await captureBothWidths(desktopPage, 'settings');
+  await captureDesktopSizes(desktopPage, 'settings');
   await desktopPage.keyboard.press('ControlOrMeta+Slash');
   await captureDesktop(desktopPage, 'shortcuts');
 });
@@ -67,14 +59,14 @@ test('offline', async ({
   nodePhone.network.setConnection('none');
   const helpButton = desktopPage.getByRole('button', { name: 'Why can’t I connect?' }).first();
   await helpButton.waitFor();
-  await captureBothWidths(desktopPage, 'shell-offline');
+  await captureDesktopSizes(desktopPage, 'shell-offline');
 
   await desktopPage.getByTitle('Switch phone').click();
   await captureDesktop(desktopPage, 'phone-switcher');
   await desktopPage.keyboard.press('Escape');
 
   await helpButton.click();
-  await captureBothWidths(desktopPage, 'connection-help');
+  await captureDesktopSizes(desktopPage, 'connection-help');
 });
 
 test('refusals', async ({ pairNodePhone, openDesktop, desktopPage, nodePhone }) => {
