@@ -1,6 +1,8 @@
 import { join } from 'node:path';
 import { Command } from 'commander';
 import {
+  bundleHeadless,
+  COMPANION_FLAGS,
   getPairingArgs,
   INTERPRETER_FLAGS,
   readListeningReport,
@@ -15,12 +17,15 @@ const { dataDirectory, interpreter } = new Command('npm run dev:headless --')
   .parse()
   .opts<{ dataDirectory: string; interpreter?: true }>();
 
-const desktop = spawnHeadless('desktop', ['--data-directory', join(dataDirectory, 'desktop')]);
+const desktop = spawnHeadless('desktop', ['--data-directory', join(dataDirectory, 'desktop')], {
+  nodeFlags: COMPANION_FLAGS,
+  bundlePath: await bundleHeadless('desktop'),
+});
 const report = await readListeningReport(desktop);
 const phone = spawnHeadless(
   'phone',
   ['--data-directory', join(dataDirectory, 'phone'), ...getPairingArgs(report)],
-  { nodeFlags: interpreter ? INTERPRETER_FLAGS : [] },
+  { nodeFlags: interpreter ? INTERPRETER_FLAGS : [], bundlePath: await bundleHeadless('phone') },
 );
 const processes = [desktop, phone];
 
