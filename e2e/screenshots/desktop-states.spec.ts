@@ -13,6 +13,15 @@ import { getPicture } from '../support/screen-pages';
 const openTab = (page: Page, name: string) =>
   page.getByRole('navigation', { name: 'Tabs' }).getByRole('link', { name }).click();
 
+/** A lazy image below the viewport never loads. */
+function waitForVisibleImages(page: Page) {
+  return page.waitForFunction(() =>
+    [...document.images].every(
+      (image) => image.complete || image.getBoundingClientRect().top > innerHeight,
+    ),
+  );
+}
+
 test.use({ hasSampleData: true });
 
 test('every tab', async ({ desktopPage: page, desktop, nodePhone, pairNodePhone, openDesktop }) => {
@@ -26,6 +35,8 @@ test('every tab', async ({ desktopPage: page, desktop, nodePhone, pairNodePhone,
   for (const name of ['Messages', 'Calls', 'Apps', 'Screen', 'Reader', 'Transfers', 'Photos']) {
     await openTab(page, name);
     await page.mouse.move(0, 0);
+    await expect(page.getByRole('main').getByRole('button').first()).toBeVisible();
+    await waitForVisibleImages(page);
     await captureDesktopSizes(page, `tab-${name.toLowerCase()}`);
   }
 });

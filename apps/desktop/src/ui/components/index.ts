@@ -16,6 +16,7 @@ export * from './Popover';
 export * from './ProgressBar';
 export * from './SegmentedControl';
 export * from './SettingsGroup';
+export * from './ShortcutList';
 export * from './Skeleton';
 export * from './Spinner';
 export * from './Switch';

@@ -1,3 +1,4 @@
+import { createTextMatcher } from '@nearside/design';
 import { useQueries } from '@tanstack/react-query';
 import type { PhoneSummary } from '../api';
 import { getRefusal, type Command, type SearchResult } from '../app';
@@ -22,9 +23,9 @@ interface SearchState {
 }
 
 function searchCommands(commands: Command[], query: string, pairingId: string): SearchOption[] {
-  const words = query.toLowerCase().replaceAll("'", '’').split(/\s+/);
+  const isMatch = createTextMatcher(query.replaceAll("'", '’'));
   return commands
-    .filter(({ label }) => words.every((word) => label.toLowerCase().includes(word)))
+    .filter(({ label }) => isMatch(label))
     .map(({ label, icon, shortcut, run }) => ({
       id: label,
       title: label,

@@ -70,6 +70,9 @@
   gap: var(--space-xs);
   margin-top: var(--space-sm);
 }
+.details > * {
+  padding-inline: 7px;
+}
 .actions {
   display: flex;
   flex-wrap: wrap;

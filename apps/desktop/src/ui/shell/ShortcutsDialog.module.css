@@ -10,14 +10,3 @@
   column-gap: var(--space-xxl);
   margin-top: var(--space-xs);
 }
-.shortcuts > div {
-  display: flex;
-  align-items: center;
-  justify-content: space-between;
-  gap: var(--space-md);
-  padding-block: 7px;
-  border-bottom: 1px solid var(--color-hairline);
-}
-.shortcuts dd {
-  display: flex;
-}

@@ -1,5 +1,5 @@
 import { closeDialog, type Command } from '../app';
-import { Dialog, KeyHint, SectionLabel } from '../components';
+import { Dialog, SectionLabel, ShortcutList } from '../components';
 import { FEATURE_UIS } from '../features';
 import { ACTION_COMMANDS, PAGE_COMMANDS, SEARCH_SHORTCUT } from './registry';
 import styles from './ShortcutsDialog.module.css';
@@ -28,16 +28,10 @@ export function ShortcutsDialog() {
         {groups.map(({ title, shortcuts }) => (
           <section key={title}>
             <SectionLabel>{title}</SectionLabel>
-            <dl className={styles.shortcuts}>
-              {shortcuts.map(({ label, keys }) => (
-                <div key={label + keys}>
-                  <dt>{label}</dt>
-                  <dd>
-                    <KeyHint keys={keys} />
-                  </dd>
-                </div>
-              ))}
-            </dl>
+            <ShortcutList
+              rows={shortcuts.map(({ label, keys }) => [label, keys])}
+              className={styles.shortcuts}
+            />
           </section>
         ))}
       </div>

@@ -1,8 +1,8 @@
-import { KeyHint, SectionLabel } from '../../components';
+import { SectionLabel, ShortcutList, type ShortcutRow } from '../../components';
 import { LEAVE_SHORTCUT } from './keys';
 import styles from './Reader.module.css';
 
-const KEY_ROWS: [action: string, ...bindings: string[]][] = [
+const KEY_ROWS: ShortcutRow[] = [
   ['Leave the Reader', LEAVE_SHORTCUT],
   ['Next or previous item', 'ArrowDown', 'ArrowUp'],
   ['Next control', 'Tab'],
@@ -22,18 +22,7 @@ export function KeyGuide() {
   return (
     <section aria-label="Keys" className={styles.section}>
       <SectionLabel>Keys</SectionLabel>
-      <dl className={styles.keys}>
-        {KEY_ROWS.map(([action, ...bindings]) => (
-          <div key={action}>
-            <dt>{action}</dt>
-            <dd>
-              {bindings.map((keys) => (
-                <KeyHint key={keys} keys={keys} />
-              ))}
-            </dd>
-          </div>
-        ))}
-      </dl>
+      <ShortcutList rows={KEY_ROWS} />
     </section>
   );
 }

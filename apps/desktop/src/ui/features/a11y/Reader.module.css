@@ -114,21 +114,3 @@
   border-left-color: var(--color-accent);
   color: var(--color-text);
 }
-.keys {
-  margin: 0;
-}
-.keys > div {
-  display: flex;
-  align-items: center;
-  justify-content: space-between;
-  gap: var(--space-sm);
-  min-height: 34px;
-}
-.keys > div + div {
-  border-top: 1px solid var(--color-hairline);
-}
-.keys dd {
-  display: flex;
-  gap: var(--space-xs);
-  margin: 0;
-}

@@ -34,9 +34,14 @@
 .summary:hover {
   background: var(--color-pressed);
 }
+.text {
+  display: grid;
+  min-width: 0;
+  line-height: 16px;
+  text-align: start;
+}
 .status {
-  flex: none;
-  margin-left: auto;
   color: var(--color-success);
   font: var(--font-mono);
+  line-height: 16px;
 }

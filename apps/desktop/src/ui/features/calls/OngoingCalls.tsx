@@ -19,9 +19,11 @@ function OngoingCallBar({ pairingId }: PhoneProps) {
         onClick={() => navigate('calls', { phone: pairingId })}
       >
         <CallerAvatar pairingId={pairingId} person={call.person} size={32} />
-        <bdi className="truncate">{call.person.displayName}</bdi>
-        <span className={styles.status}>
-          <CallStatus call={call} />
+        <span className={styles.text}>
+          <bdi className="truncate">{call.person.displayName}</bdi>
+          <span className={styles.status}>
+            <CallStatus call={call} />
+          </span>
         </span>
       </button>
       <IconButton

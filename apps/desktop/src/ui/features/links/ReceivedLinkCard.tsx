@@ -14,6 +14,8 @@ export function ReceivedLinkCard({ pairingId }: PhoneProps) {
   if (!link) return null;
 
   const { id, url } = link;
+  const { pathname, search, hash } = new URL(url);
+  const path = pathname + search + hash;
   return (
     <section aria-label="Link from your phone" className={styles.card}>
       <div className={styles.header}>
@@ -27,11 +29,9 @@ export function ReceivedLinkCard({ pairingId }: PhoneProps) {
           onClick={() => dismiss.mutate({ pairingId, id })}
         />
       </div>
-      <div aria-live="polite" className={styles.address}>
+      <div aria-live="polite" title={url} className={styles.address}>
         <strong>{getUrlHost(url)}</strong>
-        <span className="truncate" title={url}>
-          {url}
-        </span>
+        {path !== '/' && <span className="truncate">{path}</span>}
       </div>
       <Button
         variant="primary"
