@@ -55,6 +55,7 @@ async function runCompanion(
     lanHost: host,
     loginCommand: [
       process.execPath,
+      ...process.execArgv,
       import.meta.filename,
       '--background',
       '--data-directory',
