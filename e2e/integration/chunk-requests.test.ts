@@ -1,4 +1,4 @@
-import { MB } from '@nearside/protocol';
+import { JOB_CHUNK_BYTES } from '@nearside/protocol/features/transfer';
 import { expect, test } from 'vitest';
 import { createChunkGate } from '../support/chunk-gate';
 import { startTransferDevices, type Direction } from '../support/transfers';
@@ -7,7 +7,9 @@ import { startTransferDevices, type Direction } from '../support/transfers';
 async function holdFirstChunk(direction: Direction) {
   const gate = createChunkGate(0);
   const devices = await startTransferDevices({ phone: { prepare: gate.install } });
-  const id = await devices.send(direction, [await devices.createSource('a.bin', MB)]);
+  const id = await devices.send(direction, [
+    await devices.createSource('a.bin', JOB_CHUNK_BYTES.lan + 1),
+  ]);
   await expect.poll(() => gate.heldRequests).toHaveLength(2);
   const { url, body } = gate.heldRequests.find((request) => request.url.endsWith('/0'));
   return { ...devices, gate, id, url, body };
@@ -22,7 +24,7 @@ test('a download without the stream’s key is refused', async () => {
 
 test('a chunk is refused at another offset', async () => {
   const { url, body } = await holdFirstChunk('toPc');
-  expect(await postStatus(url.replace(/0$/, String(MB / 2)), body)).toBe(403);
+  expect(await postStatus(url.replace(/0$/, String(JOB_CHUNK_BYTES.lan)), body)).toBe(403);
 });
 
 test('an altered chunk does not disturb the transfer', async () => {

@@ -1,6 +1,7 @@
 import { truncate } from 'node:fs/promises';
 import { join } from 'node:path';
 import { KB, LinkError, MB } from '@nearside/protocol';
+import { JOB_CHUNK_BYTES } from '@nearside/protocol/features/transfer';
 import { describe, expect, test, vi } from 'vitest';
 import { createChunkGate } from '../support/chunk-gate';
 import { createContentExchanges, testContent } from '../support/content';
@@ -44,14 +45,14 @@ describe.each(['toPhone', 'toPc'] as const)('a file %s through the relay', (dire
   });
 
   test('continues a transfer that began on the LAN', async () => {
-    const gate = createChunkGate(MB);
+    const gate = createChunkGate(JOB_CHUNK_BYTES.lan);
     const devices = await startTransferDevices({
       hasBackend: true,
       phone: { prepare: gate.install },
     });
-    const path = await devices.createSource('a.bin', 2 * MB);
+    const path = await devices.createSource('a.bin', JOB_CHUNK_BYTES.lan + MB);
     const id = await devices.send(direction, [path]);
-    await expect.poll(() => gate.heldRequests).toHaveLength(2);
+    await expect.poll(() => gate.heldRequests).toHaveLength(1);
 
     devices.phone.network.setConnection('otherNetwork');
 

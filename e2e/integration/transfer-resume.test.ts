@@ -2,15 +2,17 @@ import { randomBytes } from 'node:crypto';
 import { rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MB, MINUTE_MS } from '@nearside/protocol';
+import { JOB_CHUNK_BYTES, JOB_CHUNKS_IN_FLIGHT } from '@nearside/protocol/features/transfer';
 import { describe, expect, test } from 'vitest';
 import { createChunkGate } from '../support/chunk-gate';
 import { hashFile, listFiles, startTransferDevices } from '../support/transfers';
 
-const HOLD_OFFSET = 6 * MB;
-const CHUNKS_IN_FLIGHT = 4;
+const HOLD_OFFSET = 2 * JOB_CHUNK_BYTES.lan;
+/** Leaves one chunk unread beyond those in flight. */
+const LARGE_FILE_BYTES = HOLD_OFFSET + JOB_CHUNKS_IN_FLIGHT.lan * JOB_CHUNK_BYTES.lan + MB;
 
 describe.each(['toPhone', 'toPc'] as const)('an interrupted transfer %s', (direction) => {
-  /** Sends a small file and a large one, 10 MB in all, and holds the transfer at 6 MB. */
+  /** Sends a small file and a large one, and holds the transfer at `HOLD_OFFSET`. */
   async function startHeldTransfer() {
     const gate = createChunkGate(HOLD_OFFSET);
     const desktopOptions = { host: '127.0.0.1' };
@@ -19,9 +21,9 @@ describe.each(['toPhone', 'toPc'] as const)('an interrupted transfer %s', (direc
       desktop: desktopOptions,
     });
     const smallPath = await devices.createSource('small.txt', 'small');
-    const path = await devices.createSource('large.bin', 10 * MB - 5);
+    const path = await devices.createSource('large.bin', LARGE_FILE_BYTES);
     const id = await devices.send(direction, [smallPath, path]);
-    await expect.poll(() => gate.heldRequests).toHaveLength(CHUNKS_IN_FLIGHT);
+    await expect.poll(() => gate.heldRequests).toHaveLength(JOB_CHUNKS_IN_FLIGHT.lan);
     const output = devices.getOutputDirectory(direction);
     const listReceivedFiles = async () => [
       ...(await listFiles(output)),
@@ -115,7 +117,7 @@ describe.each(['toPhone', 'toPc'] as const)('an interrupted transfer %s', (direc
     const { phone, desktop, pairingId, id, path, disconnect, waitForJobs, expectCompleteFiles } =
       await startHeldTransfer();
     await disconnect();
-    await writeFile(path, randomBytes(10 * MB - 5));
+    await writeFile(path, randomBytes(LARGE_FILE_BYTES));
     phone.network.setConnection('sameNetwork');
     await waitForJobs(id, { status: 'failed', error: 'source_changed' });
     await desktop.api.files.retry({ pairingId, id });

@@ -90,11 +90,11 @@ export async function writeInParts(
   bytes: Uint8Array,
   writeChunk: ChunkWriter,
 ): Promise<void> {
-  const partCount = Math.max(1, Math.ceil(bytes.length / CHUNK_BYTES));
-  const starts = Array.from({ length: partCount }, (_, index) => index * CHUNK_BYTES);
-  await Promise.all(
-    starts.map((start) => writeChunk(offset + start, bytes.subarray(start, start + CHUNK_BYTES))),
-  );
+  let start = 0;
+  do {
+    await writeChunk(offset + start, bytes.subarray(start, start + CHUNK_BYTES));
+    start += CHUNK_BYTES;
+  } while (start < bytes.length);
 }
 
 export function concatenateBytes(parts: Uint8Array[]): Uint8Array {

@@ -1,8 +1,8 @@
 import { getErrorCode, LinkError } from '@nearside/protocol';
-import { chunkRequest, probeRequest } from '@nearside/protocol/features/transfer';
+import { chunkRequest, JOB_CHUNK_BYTES, probeRequest } from '@nearside/protocol/features/transfer';
 import type { DataPath } from '../peer/types';
 import { createChunkClient } from './chunk-client';
-import { assertNotAborted, forEachChunk } from './chunks';
+import { assertNotAborted, forEachChunk, writeInParts } from './chunks';
 import type { FileSink } from './file-sink';
 import { getRetryDelay, type JobContext } from './job-context';
 import type { JobRecord } from './job-record';
@@ -43,7 +43,8 @@ export function createStreamReceiver(context: JobContext): (inbound: InboundStre
     }
 
     const writeChunk: ChunkWriter = async (offset, bytes) => {
-      await sink.write(offset, bytes);
+      await writeInParts(offset, bytes, sink.write);
+      stream.releaseBytes(bytes);
       context.reportProgress(record, sink.getOffset());
     };
 
@@ -64,11 +65,16 @@ export function createStreamReceiver(context: JobContext): (inbound: InboundStre
       signal.addEventListener('abort', stopUploads);
     } else {
       const { download } = createChunkClient({ ...lan, ...path, scheduler, stream, signal });
-      forEachChunk(sink.getOffset(), record.bytes, signal, (offset) =>
-        context.chunkLimits.lan(async () => {
-          assertNotAborted(signal);
-          await writeChunk(offset, await download(offset));
-        }),
+      forEachChunk(
+        sink.getOffset(),
+        record.bytes,
+        signal,
+        (offset) =>
+          context.chunkLimits.lan(async () => {
+            assertNotAborted(signal);
+            await writeChunk(offset, await download(offset));
+          }),
+        JOB_CHUNK_BYTES.lan,
       ).catch(reportError);
     }
   };

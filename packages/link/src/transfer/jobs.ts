@@ -5,11 +5,10 @@ import {
   type TransferKind,
   type TransferKindName,
 } from '@nearside/protocol/features/transfer';
-import pLimit from 'p-limit';
 import { v4 as createUuid } from 'uuid';
 import { logFailure, runInBackground } from '../tasks/run-in-background';
 import type { Peer } from '../peer/types';
-import { MAX_CHUNKS_IN_FLIGHT } from './chunks';
+import { createChunkLimits } from './chunks';
 import type { ContentExchange } from './content-types';
 import { getStartRefusal, type JobContext, type JobRunner } from './job-context';
 import { createJobHistory } from './job-history';
@@ -44,7 +43,7 @@ export function createJobs(
     table,
     content,
     deleteObject: createObjectDeleter(peer, scheduler),
-    chunkLimits: { lan: pLimit(MAX_CHUNKS_IN_FLIGHT), relay: pLimit(MAX_CHUNKS_IN_FLIGHT) },
+    chunkLimits: createChunkLimits(),
     getKind(record) {
       const kind = kinds.get(record.kind);
       if (!kind)

@@ -1,6 +1,7 @@
 import { getErrorCode, LinkError, MINUTE_MS, parseErrorCode, SECOND_MS } from '@nearside/protocol';
 import {
   chunkRequest,
+  JOB_CHUNK_BYTES,
   MAX_INLINE_FILE_COUNT,
   probeRequest,
   type FileEntry,
@@ -12,7 +13,14 @@ import { assertNotAborted, forEachChunk } from './chunks';
 import { createFileSource } from './file-source';
 import { getRouteRefusal, type JobContext } from './job-context';
 import type { JobRecord } from './job-record';
-import { createTicket, getObjectKey, openStream, type ChunkWriter, type Stream } from './stream';
+import {
+  createTicket,
+  getObjectKey,
+  openStream,
+  releaseAfterSealing,
+  type ChunkWriter,
+  type Stream,
+} from './stream';
 
 const REQUEST_TIMEOUT_MS = 2 * MINUTE_MS;
 const PROBE_TIMEOUT_MS = 10 * SECOND_MS;
@@ -73,9 +81,10 @@ export async function runSendAttempt(
   if (refusal) throw new LinkError(refusal);
 
   const ticket = createTicket();
-  const stream = await openStream(context.cipher, ticket);
+  const stream = releaseAfterSealing(await openStream(context.cipher, ticket));
   assertNotAborted(signal);
-  const readChunk = createFileSource(record.sources, context.storage);
+  const chunkBytes = JOB_CHUNK_BYTES[path.route];
+  const readChunk = createFileSource(record.sources, context.storage, chunkBytes);
 
   // The phone starts to download before its answer arrives here.
   if (path.route === 'lan' && lan.role === 'desktop') {
@@ -124,13 +133,19 @@ export async function runSendAttempt(
   else return;
 
   let sentBytes = answer.offset;
-  await forEachChunk(answer.offset, record.bytes, signal, (offset) =>
-    context.chunkLimits[path.route](async () => {
-      assertNotAborted(signal);
-      const bytes = await readChunk(offset);
-      await upload(offset, bytes);
-      sentBytes += bytes.length;
-      if (!signal.aborted) context.reportProgress(record, sentBytes);
-    }),
+  await forEachChunk(
+    answer.offset,
+    record.bytes,
+    signal,
+    (offset) =>
+      context.chunkLimits[path.route](async () => {
+        assertNotAborted(signal);
+        const bytes = await readChunk(offset);
+        const byteCount = bytes.length;
+        await upload(offset, bytes);
+        sentBytes += byteCount;
+        if (!signal.aborted) context.reportProgress(record, sentBytes);
+      }),
+    chunkBytes,
   );
 }
