@@ -1,4 +1,6 @@
+import { allowPairing, createOffer } from '@nearside/dev/devices/pairing';
 import { capturePhone } from '../support/capture';
+import { allowOnPhone, scanQrCode } from '../support/pairing-steps';
 import { expect, test } from '../support/playwright';
 
 const VIEWPORTS = {
@@ -24,6 +26,17 @@ for (const [layout, viewport] of Object.entries(VIEWPORTS)) {
     await capturePhone(phonePage, `delete-data-${layout}`);
   });
 }
+
+test('captures Confirm and Permissions in landscape', async ({ phonePage, desktop }) => {
+  await phonePage.setViewportSize(VIEWPORTS.landscape);
+  await scanQrCode(phonePage, (await createOffer(desktop.link)).qrCode);
+  await expect(phonePage.getByRole('heading', { name: 'Confirm pairing' })).toBeVisible();
+  await capturePhone(phonePage, 'confirm-landscape');
+
+  await Promise.all([allowOnPhone(phonePage), allowPairing(desktop.link)]);
+  await expect(phonePage.getByRole('button', { name: 'Continue' })).toBeVisible();
+  await capturePhone(phonePage, 'setup-landscape');
+});
 
 test('captures Home in the AMOLED appearance', async ({ phonePage, phone, pair }) => {
   await pair();

@@ -4,7 +4,7 @@ import { setPendingShare } from '../../src/stores/pending-share';
 import { startPairedApp } from '../support/app';
 import { pressButton, pressHardwareBack } from '../support/gestures';
 
-const shareText = () => act(() => setPendingShare([{ type: 'text', text: 'Milk' }]));
+const shareText = () => act(async () => setPendingShare([{ type: 'text', text: 'Milk' }]));
 
 async function openRenameSheet() {
   await startPairedApp({ route: '/devices' });
@@ -17,14 +17,14 @@ afterEach(() => act(() => setPendingShare(null)));
 it('exposes only the top sheet when two are open', async () => {
   await openRenameSheet();
 
-  shareText();
+  await shareText();
 
   expect(screen.getAllByRole('heading')).toEqual([screen.getByText('Send to Studio PC')]);
 });
 
 it('closes only the top sheet on hardware Back', async () => {
   await openRenameSheet();
-  shareText();
+  await shareText();
 
   pressHardwareBack();
 
@@ -35,7 +35,7 @@ it('dismisses the keyboard when a sheet opens', async () => {
   await startPairedApp();
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
 
-  shareText();
+  await shareText();
 
   expect(dismissKeyboard).toHaveBeenCalled();
 });

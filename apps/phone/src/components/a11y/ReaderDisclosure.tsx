@@ -21,7 +21,7 @@ export function ReaderDisclosure({ peer, onAccept, onClose }: DisclosureProps) {
   const computerName = useComputerName(peer);
   return (
     <Sheet
-      icon="accessibility"
+      icon="accessibility-outline"
       title="Turn on Screen reader?"
       message={`${computerName} can then read your apps aloud and work them from its keyboard.`}
       onClose={onClose}

@@ -5,7 +5,7 @@ import { useAction } from '../../hooks/use-action';
 import { useRuntime } from '../../hooks/use-runtime';
 import type { ActivityAction, ActivityEntry } from '../../runtime/activity';
 import { defineStyles, RADII, ROW_TEXT_MIN_WIDTH, SPACING, TONE_COLORS } from '../../theme';
-import { AppText, Button, CardSegment, Icon, IconTile, ProgressBar, Touchable } from '../ui';
+import { AppText, CardSegment, Icon, IconButton, IconTile, ProgressBar, Touchable } from '../ui';
 import {
   describeEntry,
   describeProgress,
@@ -30,43 +30,40 @@ export function ActivityRow({ entry, isFirstOfDay, isLastOfDay }: ActivityRowPro
   const runAction = useAction((action: ActivityAction) => activity.runAction(entry, action));
   const tapAction = entry.actions?.find((action) => action !== 'cancel');
   const canCancel = entry.actions?.includes('cancel');
-  const isTransferring = entry.status === 'transferring';
 
   return (
     <CardSegment role="listitem" isFirst={isFirstOfDay} isLast={isLastOfDay}>
-      {tapAction ? (
-        <Touchable
-          feedback="tint"
-          accessibilityHint={TAP_HINTS[tapAction]}
-          onPress={() => runAction.run(tapAction)}
-          style={styles.summary}
-        >
-          <EntrySummary entry={entry} tapAction={tapAction} />
-        </Touchable>
-      ) : (
-        <View accessible style={styles.summary}>
-          <EntrySummary entry={entry} />
-        </View>
-      )}
-      {(isTransferring || canCancel) && (
-        <View style={styles.footer}>
-          {isTransferring && (
-            <View style={styles.progress}>
-              <ProgressBar key={entry.id} label={entry.title} progress={entry.progress ?? 0} />
-              <AppText variant="label" color="textSecondary" style={styles.progressText}>
-                {describeProgress(entry)}
-              </AppText>
-            </View>
-          )}
-          {canCancel && (
-            <Button
-              isCompact
-              variant="secondary"
-              label="Cancel"
-              accessibleName={`Cancel ${entry.title}`}
+      <View style={styles.header}>
+        {tapAction ? (
+          <Touchable
+            feedback="tint"
+            accessibilityHint={TAP_HINTS[tapAction]}
+            onPress={() => runAction.run(tapAction)}
+            style={styles.summary}
+          >
+            <EntrySummary entry={entry} tapAction={tapAction} />
+          </Touchable>
+        ) : (
+          <View accessible style={styles.summary}>
+            <EntrySummary entry={entry} />
+          </View>
+        )}
+        {canCancel && (
+          <View style={styles.cancel}>
+            <IconButton
+              icon="close-circle-outline"
+              label={`Cancel ${entry.title}`}
               onPress={() => runAction.run('cancel')}
             />
-          )}
+          </View>
+        )}
+      </View>
+      {entry.status === 'transferring' && (
+        <View style={styles.progress}>
+          <ProgressBar key={entry.id} label={entry.title} progress={entry.progress ?? 0} />
+          <AppText variant="label" color="textSecondary" style={styles.progressText}>
+            {describeProgress(entry)}
+          </AppText>
         </View>
       )}
     </CardSegment>
@@ -121,7 +118,8 @@ function EntrySummary({ entry, tapAction }: { entry: ActivityEntry; tapAction?: 
 }
 
 const useStyles = defineStyles((palette) => ({
-  summary: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md },
+  header: { flexDirection: 'row' },
+  summary: { flex: 1, flexDirection: 'row', gap: SPACING.md, padding: SPACING.md },
   texts: { flex: 1, gap: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   mainText: { flexGrow: 1, flexShrink: 1, flexBasis: ROW_TEXT_MIN_WIDTH },
@@ -137,16 +135,7 @@ const useStyles = defineStyles((palette) => ({
     borderRadius: RADII.pill,
     backgroundColor: palette.accentSoft,
   },
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: SPACING.md,
-    marginTop: -SPACING.xs,
-    paddingHorizontal: SPACING.md,
-    paddingBottom: SPACING.sm,
-  },
-  progress: { flexGrow: 1, flexShrink: 1, flexBasis: 200, gap: 6 },
+  cancel: { marginTop: 6, marginLeft: -SPACING.md },
+  progress: { gap: 6, paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
   progressText: { fontVariant: ['tabular-nums'] },
 }));

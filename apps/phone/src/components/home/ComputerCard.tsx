@@ -12,8 +12,6 @@ import { AppText, Button, Card } from '../ui';
 import { ConnectionBadge } from './ConnectionBadge';
 import { LikelyCause } from './LikelyCause';
 
-const LONG_NAME_LENGTH = 20;
-
 interface ComputerCardProps {
   peer: Peer;
   reconnect: Action<[]>;
@@ -35,7 +33,7 @@ export function ComputerCard({ peer, reconnect }: ComputerCardProps) {
         <LinkIllustration status={status} />
       </Animated.View>
       <View style={[styles.column, styles.identity]}>
-        <AppText variant={name.length > LONG_NAME_LENGTH ? 'heading' : 'headline'} isCentered>
+        <AppText variant="heading" isCentered>
           {name}
         </AppText>
         <ConnectionBadge status={status} />
@@ -69,6 +67,6 @@ const styles = StyleSheet.create({
   // Two columns fit side by side only in landscape and on tablets.
   column: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
   identity: { alignItems: 'center', gap: SPACING.sm },
-  actions: { width: '100%', marginBottom: -SPACING.sm },
+  actions: { width: '100%', marginTop: SPACING.xs, marginBottom: -SPACING.sm },
   reconnect: { marginTop: SPACING.sm },
 });

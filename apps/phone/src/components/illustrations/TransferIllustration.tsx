@@ -1,3 +1,4 @@
+import { PALETTES } from '@nearside/design';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import { usePalette } from '../../theme';
 import { Canvas } from './Canvas';
@@ -7,20 +8,20 @@ import { LaptopFigure, PhoneFigure } from './DeviceFigures';
 const TILES = [
   {
     transform: 'translate(100 52) rotate(-10)',
-    color: 'success',
+    color: PALETTES.dark.success,
     glyphPath: 'M-8-7H8V4H0L-5 8V4H-8z',
   },
   {
     transform: 'translate(150 30) rotate(2)',
-    color: 'accent',
+    color: PALETTES.dark.accent,
     glyphPath: 'M-6-9H2L7-4V9H-6zM-2 1H3M-2 5H3',
   },
   {
     transform: 'translate(200 40) rotate(11)',
-    color: 'warning',
+    color: PALETTES.dark.warning,
     glyphPath: 'M-9 7L-3-2L1 3L4 0L9 7zM4-6h.1',
   },
-] as const;
+];
 
 /** A text, a file and a photo between the phone and the computer. */
 export function TransferIllustration() {
@@ -39,12 +40,12 @@ export function TransferIllustration() {
       <LaptopFigure transform="translate(168 86)" />
       {TILES.map(({ transform, color, glyphPath }) => (
         <G key={color} transform={transform}>
-          <Circle r={24} fill={palette[color]} opacity={0.1} />
-          <Rect x={-17} y={-17} width={34} height={34} rx={10} fill={palette[color]} />
+          <Circle r={24} fill={color} opacity={0.16} />
+          <Rect x={-17} y={-17} width={34} height={34} rx={10} fill={color} />
           <Path
             d={glyphPath}
             fill="none"
-            stroke={palette.onAccent}
+            stroke={PALETTES.dark.onAccent}
             strokeWidth={2}
             strokeLinecap="round"
             strokeLinejoin="round"

@@ -4,6 +4,7 @@ import { getErrorText } from '@nearside/protocol';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGoBack } from '../../hooks/use-go-back';
+import { useIsShortLandscape } from '../../hooks/use-is-short-landscape';
 import { useRuntime } from '../../hooks/use-runtime';
 import { SPACING } from '../../theme';
 import { ComputerIllustration } from '../illustrations/ComputerIllustration';
@@ -14,6 +15,7 @@ type ConfirmStepProps = Extract<PhonePairingState, { step: 'confirming' }>;
 export function ConfirmStep({ desktopName, matchNumber, isWaiting, error }: ConfirmStepProps) {
   const { pairing } = useRuntime().link;
   const goBack = useGoBack();
+  const isShortLandscape = useIsShortLandscape();
   const [isMatchConfirmed, setIsMatchConfirmed] = useState(false);
 
   return (
@@ -44,7 +46,7 @@ export function ConfirmStep({ desktopName, matchNumber, isWaiting, error }: Conf
         />
       )}
       <View style={styles.computer}>
-        {!error && <ComputerIllustration maxWidth={190} />}
+        {!error && !isShortLandscape && <ComputerIllustration maxWidth={190} />}
         <AppText variant="heading" isCentered>
           {desktopName}
         </AppText>

@@ -30,7 +30,7 @@ function ConsentSheet({ stream }: { stream: Stream }) {
 
   return (
     <Sheet
-      icon={stream.feature === 'apps' ? 'apps' : 'phone-portrait'}
+      icon={stream.feature === 'apps' ? 'apps-outline' : 'phone-portrait-outline'}
       title={
         stream.feature === 'apps'
           ? `Show your apps on ${computerName}?`

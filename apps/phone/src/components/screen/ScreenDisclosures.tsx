@@ -53,7 +53,7 @@ export function ScreenDisclosure(props: DisclosureProps) {
   return (
     <StreamDisclosure
       {...props}
-      icon="phone-portrait"
+      icon="phone-portrait-outline"
       title="Turn on Screen?"
       capability="can then ask to show this phone’s screen."
     />
@@ -64,7 +64,7 @@ export function AppsDisclosure(props: DisclosureProps) {
   return (
     <StreamDisclosure
       {...props}
-      icon="apps"
+      icon="apps-outline"
       title="Turn on Apps?"
       capability="can then list your apps, and ask to open them by sharing this phone’s screen."
     />

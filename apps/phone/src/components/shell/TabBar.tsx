@@ -7,6 +7,7 @@ import { AppText, Icon, Touchable, type IconName } from '../ui';
 
 const RAIL_MIN_WIDTH = 88;
 const INDICATOR_WIDTH = 56;
+const INDICATOR_OPACITY = 0.16;
 
 /** In the order of the navigator's routes. */
 export const TABS = [
@@ -54,7 +55,7 @@ function Tab({ tab, isSelected, onSelect }: TabProps) {
   const { haptics } = useServices();
   const color = isSelected ? 'accent' : 'textTertiary';
   const indicatorTransition = useAnimatedStyle(() => ({
-    opacity: withTiming(isSelected ? 1 : 0, TRANSITION_TIMING),
+    opacity: withTiming(isSelected ? INDICATOR_OPACITY : 0, TRANSITION_TIMING),
     transform: [{ scaleX: withTiming(isSelected ? 1 : 0.5, TRANSITION_TIMING) }],
   }));
 
@@ -107,7 +108,7 @@ const useStyles = defineStyles((palette) => ({
     width: '100%',
     height: '100%',
     borderRadius: RADII.pill,
-    backgroundColor: palette.accentSoft,
+    backgroundColor: palette.accent,
   },
   label: { letterSpacing: -0.3 },
 }));

@@ -45,7 +45,7 @@ export function LargeTitle({ title, hasBackButton, headerAction, scrollOffset }:
       style={[styles.largeTitleRow, { paddingTop: hasBackButton ? HEADER_BAR_HEIGHT : SPACING.lg }]}
     >
       <Animated.View style={[styles.largeTitle, collapse]}>
-        <AppText role="heading" variant="title" style={styles.largeTitleText}>
+        <AppText role="heading" variant="headline">
           {title}
         </AppText>
       </Animated.View>
@@ -94,8 +94,6 @@ const useStyles = defineStyles((palette) => ({
     justifyContent: 'center',
     transformOrigin: 'left',
   },
-  // At 200%, the longest word of a title still fits a 360 dp screen.
-  largeTitleText: { fontSize: 28, lineHeight: 36 },
   bar: {
     pointerEvents: 'none',
     position: 'absolute',

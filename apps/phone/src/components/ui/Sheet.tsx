@@ -2,6 +2,7 @@ import { Portal } from '@gorhom/portal';
 import { useEffect, useId, type ReactNode } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useHardwareBack } from '../../hooks/use-hardware-back';
+import { useIsShortLandscape } from '../../hooks/use-is-short-landscape';
 import { registerOpenSheet } from '../../stores/open-sheets';
 import { SPACING, type Tone } from '../../theme';
 import { AppText } from './AppText';
@@ -38,6 +39,7 @@ export function Sheet({
   children,
 }: SheetProps) {
   const sheetId = useId();
+  const isShortLandscape = useIsShortLandscape();
 
   useHardwareBack(onClose);
   useEffect(() => {
@@ -54,7 +56,7 @@ export function Sheet({
         title={title}
         onDismiss={isAnswerRequired ? undefined : onClose}
       >
-        {icon && <IconTile name={icon} tone={tone} size={48} />}
+        {icon && !isShortLandscape && <IconTile name={icon} tone={tone} size={48} />}
         <View style={styles.texts}>
           <AppText role="heading" variant="heading">
             {title}

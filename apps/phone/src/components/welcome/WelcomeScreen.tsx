@@ -1,6 +1,7 @@
 import { PRODUCT_NAME, TAGLINE } from '@nearside/design';
 import { useRouter } from 'expo-router';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsShortLandscape } from '../../hooks/use-is-short-landscape';
 import { CONTENT_COLUMN, HEADER_BAR_HEIGHT, SPACING } from '../../theme';
 import { Mark } from '../illustrations/Mark';
 import { WelcomeIllustration } from '../illustrations/WelcomeIllustration';
@@ -15,6 +16,7 @@ const BENEFITS = [
 
 export function WelcomeScreen() {
   const router = useRouter();
+  const isShortLandscape = useIsShortLandscape();
   return (
     <ScreenFrame
       footer={
@@ -38,13 +40,21 @@ export function WelcomeScreen() {
           />
         </View>
         <PendingDeletionBanner />
-        <View style={styles.illustration}>
-          <WelcomeIllustration />
+        <View style={[styles.pitch, isShortLandscape && styles.landscapePitch]}>
+          <View style={isShortLandscape ? styles.sideIllustration : styles.illustration}>
+            <WelcomeIllustration />
+          </View>
+          <View style={[styles.texts, isShortLandscape && styles.sideTexts]}>
+            <AppText
+              role="heading"
+              variant={isShortLandscape ? 'headline' : 'title'}
+              style={!isShortLandscape && styles.tagline}
+            >
+              {TAGLINE}
+            </AppText>
+            <BulletList items={BENEFITS} />
+          </View>
         </View>
-        <AppText role="heading" variant="title" style={styles.tagline}>
-          {TAGLINE}
-        </AppText>
-        <BulletList items={BENEFITS} />
       </ScrollView>
     </ScreenFrame>
   );
@@ -54,7 +64,7 @@ const styles = StyleSheet.create({
   content: {
     ...CONTENT_COLUMN,
     flexGrow: 1,
-    gap: SPACING.lg,
+    gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.lg,
   },
@@ -66,6 +76,12 @@ const styles = StyleSheet.create({
     marginRight: -SPACING.md,
   },
   wordmark: { flex: 1 },
+  pitch: { flexGrow: 1, gap: SPACING.lg },
+  landscapePitch: { flexDirection: 'row', alignItems: 'flex-start' },
+  sideIllustration: { width: 208 },
+  texts: { gap: SPACING.lg },
+  sideTexts: { flex: 1, gap: SPACING.md },
+  // At 200%, the longest word still fits a 360 dp screen.
   tagline: { fontSize: 31, lineHeight: 38 },
   illustration: { flexGrow: 1, justifyContent: 'center' },
 });
