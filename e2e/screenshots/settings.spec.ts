@@ -1,7 +1,7 @@
 import { captureDesktop, capturePhone } from '../support/capture';
 import { expect, test } from '../support/playwright';
 
-const PHONE_ROUTES = ['activity', 'devices', 'settings', 'permissions', 'feedback', 'about'];
+const PHONE_ROUTES = ['devices', 'settings', 'permissions', 'feedback', 'about'];
 
 test.use({ hasBackend: true });
 

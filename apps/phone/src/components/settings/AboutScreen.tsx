@@ -34,7 +34,7 @@ export function AboutScreen() {
           icon="cloud-outline"
           tone="success"
           title="The relay only passes it on"
-          subtitle="It never has your keys"
+          subtitle="It cannot read any of it"
         />
         <Row
           icon="eye-off-outline"
