@@ -62,7 +62,7 @@ export function createOriginals(jobs: TransferJobs) {
       keys.forEach((key) => pendingSaves.delete(key)),
     );
     keys.forEach((key) => pendingSaves.set(key, save));
-    await Promise.all(photos.map(getPendingSave));
+    await Promise.all(photos.flatMap((photo) => getPendingSave(photo) ?? []));
   }
 
   return { startPull, savePhotos, saveMissingPhotos, getSavedPath };
