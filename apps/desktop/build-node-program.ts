@@ -6,12 +6,7 @@ import { build } from 'esbuild';
  * Packages that are imported at first use. They load native code or data files from their own
  * directory, or are CommonJS, whose named exports a split bundle loses.
  */
-const EXTERNAL_PACKAGES = [
-  '@napi-rs/keyring',
-  '@jellybrick/dbus-next',
-  'bonjour-service',
-  'firebase',
-];
+const EXTERNAL_PACKAGES = ['@napi-rs/keyring', '@jellybrick/dbus-next', 'bonjour-service'];
 
 /** Bundled CommonJS packages use these names, which an ES module lacks. */
 const COMMONJS_BANNER = `import { createRequire as createBundleRequire } from 'node:module';
