@@ -58,6 +58,8 @@ export function createFaultInjector(simulation: Simulation, user: User, onKill: 
             action.durationMs,
             (isFull) => (devices[action.role].isDiskFull = isFull),
           );
+        case 'restart':
+          return void (await devices[action.role].restart());
         case 'kill':
           return scheduleKill(action.role, action.stepCount, action.durationMs);
       }

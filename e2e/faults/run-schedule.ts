@@ -1,3 +1,4 @@
+// First, so that the simulation wraps `node:fs` before the apps load.
 import { createSimulation, type Simulation, type SimulationOptions } from './simulation';
 import { readdirSync } from 'node:fs';
 import { globalAgent } from 'node:http';

@@ -1,6 +1,8 @@
 import { runSchedule } from './run-schedule';
 import { Command } from 'commander';
 
+const PROGRESS_INTERVAL = 20;
+
 const { count, seed } = new Command('npm run test:faults --')
   .description('Runs seeded fault schedules on the phone runtime and the companion.')
   .option('--count <number>', 'how many schedules to run', Number, 1000)
@@ -19,7 +21,7 @@ for (let index = 0; index < count; index++) {
   if (count === 1) for (const action of schedule) console.log(JSON.stringify(action));
   for (const violation of violations) console.log(`seed ${seed + index}: ${violation}`);
   if (violations.length > 0) failedCount++;
-  if ((index + 1) % 100 === 0) console.log(`${index + 1} of ${count} schedules run`);
+  if ((index + 1) % PROGRESS_INTERVAL === 0) console.log(`${index + 1} of ${count} schedules run`);
 }
 console.log(`${count - failedCount} of ${count} schedules passed`, totals);
 process.exit(failedCount > 0 ? 1 : 0);

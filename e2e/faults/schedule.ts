@@ -1,6 +1,6 @@
 import type { Connection } from '@nearside/dev/stand-ins/phone/network';
 import { KB, MINUTE_MS, SECOND_MS, type Role } from '@nearside/protocol';
-import { CHUNK_BYTES } from '@nearside/protocol/features/transfer';
+import { JOB_CHUNK_BYTES } from '@nearside/protocol/features/transfer';
 import type { Direction } from './file-ledger';
 import type { Random } from './random';
 import type { RelayQuality } from './simulation/relay';
@@ -8,7 +8,7 @@ import type { RelayQuality } from './simulation/relay';
 export type Action =
   | { type: 'sendText' | 'cancelText' | 'resetSockets' }
   | { type: 'sendFiles'; direction: Direction; sizes: number[] }
-  | { type: 'cancelJob' | 'retryJob'; role: Role }
+  | { type: 'cancelJob' | 'retryJob' | 'restart'; role: Role }
   | { type: 'setConnection'; connection: Connection }
   | { type: 'setRelayQuality'; quality: RelayQuality }
   | { type: 'skewClock'; role: Role; skewMs: number }
@@ -25,7 +25,7 @@ const CONNECTIONS: Connection[] = [
   ...['sameNetwork', 'sameNetwork', 'otherNetwork', 'otherNetwork', 'mobileData'],
   ...['none', 'noInternet', 'clientIsolation', 'packetLoss'],
 ] as Connection[];
-const FILE_SIZES = [0, 1, KB, KB, 20 * KB, 20 * KB, CHUNK_BYTES, 2 * CHUNK_BYTES + 1];
+const FILE_SIZES = [0, 1, KB, KB, 20 * KB, 20 * KB, JOB_CHUNK_BYTES.relay, JOB_CHUNK_BYTES.lan + 1];
 /** Short delays put a fault inside the previous action; long ones let timeouts pass. */
 const MAX_DELAYS_MS = [0, 10, 10, 50, 50, 300, 300, 3 * SECOND_MS, 3 * SECOND_MS, MINUTE_MS];
 const MAX_DURATIONS_MS = [50, SECOND_MS, SECOND_MS, 15 * SECOND_MS, 2 * MINUTE_MS, 13 * MINUTE_MS];
@@ -48,6 +48,7 @@ function createAction(random: Random): Action {
     [1, { type: 'retryJob', role }],
     [4, { type: 'setConnection', connection: pickItem(CONNECTIONS) }],
     [1, { type: 'resetSockets' }],
+    [1, { type: 'restart', role }],
     [2, { type: 'setRelayQuality', quality }],
     [1, { type: 'skewClock', role, skewMs: pickItem([-600, -11, -5, 5, 11, 600]) * MINUTE_MS }],
     [1, { type: 'pause', durationMs }],

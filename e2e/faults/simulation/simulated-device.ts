@@ -1,6 +1,8 @@
 import type { Scheduler } from '@nearside/link';
 import { SimulatedProcess } from './simulated-process';
 
+export const MAX_DISK_LATENCY_MS = 40;
+
 interface App {
   stop(): Promise<void>;
 }
@@ -25,6 +27,10 @@ export class SimulatedDevice<RunningApp extends App> {
   start(): Promise<unknown> {
     return this.enqueue(async () => {
       if (this.process.isAlive) return;
+      // The dead process's pending operations must fail before the disk has a live owner again.
+      await new Promise<void>((resolve) =>
+        this.scheduler.schedule(MAX_DISK_LATENCY_MS + 1, resolve),
+      );
       const process = (this.process = new SimulatedProcess(this.scheduler));
       try {
         const app = await this.startApp(process);
@@ -44,6 +50,15 @@ export class SimulatedDevice<RunningApp extends App> {
     const { app } = this;
     this.app = null;
     await app?.stop();
+  }
+
+  async restart(): Promise<void> {
+    await this.enqueue(async () => {
+      // A full disk can fail the last writes. The process exits regardless.
+      await this.stop().catch(() => {});
+      this.process.kill();
+    });
+    await this.start();
   }
 
   /** Frees the dead app's listeners. Nothing that it does meanwhile has any effect. */

@@ -42,3 +42,12 @@ test('a link stops although its pairing cannot be stored', async () => {
   desktop.services.pairings.save = () => Promise.reject(new Error('the disk is full'));
   await expect(desktop.link.stop()).resolves.toBeUndefined();
 });
+
+test('features learn of an unpairing although the key cannot be deleted', async () => {
+  const { desktop } = await startPairedLinks();
+  const reasons = [];
+  desktop.peer.onDispose((reason) => void reasons.push(reason));
+  desktop.services.secrets.delete = () => Promise.reject(new Error('the keychain is locked'));
+  await expect(desktop.link.unpair(desktop.peer.pairingId)).rejects.toThrow('locked');
+  expect(reasons).toEqual(['unpaired']);
+});

@@ -164,10 +164,10 @@ export class PairingRegistry<DeviceConnector extends Connector = Connector> {
     device.retire();
     connector.stop(revoked.revocation);
     this.publishPeers();
+    const { secrets } = this.options.services;
     try {
-      await this.revocations.save(revoked);
+      await this.revocations.save(revoked).finally(() => secrets.delete(getKeyPairRef(pairingId)));
     } finally {
-      await this.options.services.secrets.delete(getKeyPairRef(pairingId));
       await device.peer.dispose('unpaired');
       this.revocations.deliver();
     }

@@ -69,9 +69,11 @@ export function startOutboxDelivery(
 
   async function transmitEntry({ id, to, body, simId, pictures }: OutboxEntry, session: Session) {
     const { signal } = session;
+    // The expiry timer runs late after the computer has slept.
+    if (entries.getRemainingTime(id) <= 0) return entries.expire(id);
     // Stored before the request: after a crash from here on, the phone is asked first.
     const isCommitted = await entries.commit(id, (entry) =>
-      isQueuedLocally(entry) && entries.getRemainingTime(id) > 0 && !signal.aborted
+      isQueuedLocally(entry) && !signal.aborted
         ? { ...entry, status: 'sending', isTransmitted: true }
         : entry,
     );

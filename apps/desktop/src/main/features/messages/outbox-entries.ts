@@ -129,6 +129,7 @@ export function openOutboxEntries(phone: Phone, scheduler: Scheduler, logger: Lo
     list,
     get,
     getRemainingTime,
+    expire,
 
     /** Applies a decision of this computer. When it rejects, the entry is unchanged. */
     commit: (id: string, change: EntryChange) => changeEntry(id, change, saveEntries),

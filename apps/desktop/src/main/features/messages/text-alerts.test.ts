@@ -7,7 +7,7 @@ import { createTextAlerts, NOTIFICATION_MATCH_WINDOW_MS } from './text-alerts';
 const SMS_APP = 'com.example.messages';
 
 function createAlerts() {
-  const peer = { subscribe: vi.fn() };
+  const peer = { subscribe: vi.fn(), onDispose() {}, store: { subscribe() {} } };
   const { isCoveredByTextAlert } = createTextAlerts(
     { alerts: { show() {} }, scheduler: systemScheduler },
     {

@@ -3,6 +3,7 @@ import { SECOND_MS } from '@nearside/protocol';
 import { messageReceived } from '@nearside/protocol/features/messages';
 import type { DesktopContext } from '../../context';
 import type { AddressBookStore } from '../contacts/contact-sync';
+import { onFeatureRevoked } from '../on-feature-revoked';
 import type { ConversationList } from './conversation-list';
 import { identifyConversation } from './conversations';
 import type { ThreadSync } from './thread-sync';
@@ -21,7 +22,15 @@ interface TextAlertSources {
 export function createTextAlerts({ alerts, scheduler }: DesktopContext, sources: TextAlertSources) {
   const { peer, threadSync, conversations, addressBooks } = sources;
   const getAlertKey = (conversationId: string) => `text:${peer.pairingId}:${conversationId}`;
+  const alertedConversationIds = new Set<string>();
   let lastTextTime = -Infinity;
+
+  function closeAlert(conversationId: string) {
+    alertedConversationIds.delete(conversationId);
+    alerts.close(getAlertKey(conversationId));
+  }
+
+  onFeatureRevoked(peer, 'messages', () => alertedConversationIds.forEach(closeAlert));
 
   peer.subscribe(messageReceived, ({ message, isDoNotDisturbOn }) => {
     lastTextTime = scheduler.getMonotonicTime();
@@ -32,6 +41,7 @@ export function createTextAlerts({ alerts, scheduler }: DesktopContext, sources:
     );
     const { id, title, participants } = conversations.findByThreadId(message.threadId) ?? sender;
     const body = message.body || 'Attachment';
+    alertedConversationIds.add(id);
     alerts.show({
       category: 'texts',
       key: getAlertKey(id),
@@ -43,7 +53,7 @@ export function createTextAlerts({ alerts, scheduler }: DesktopContext, sources:
   });
 
   return {
-    closeAlert: (conversationId: string) => alerts.close(getAlertKey(conversationId)),
+    closeAlert,
 
     /**
      * Resolves to true when a notification that `appPackage` has just posted announces a text that

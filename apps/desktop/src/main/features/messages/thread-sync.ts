@@ -1,5 +1,5 @@
 import type { Peer, ReadonlyStore } from '@nearside/link';
-import { type ErrorCode, getErrorCode, getFeatureRefusal } from '@nearside/protocol';
+import { type ErrorCode, getErrorCode } from '@nearside/protocol';
 import {
   getMessagingSetup,
   listThreads,
@@ -10,6 +10,7 @@ import {
   threadsChanged,
 } from '@nearside/protocol/features/messages';
 import { createStore } from 'zustand/vanilla';
+import { onFeatureRevoked } from '../on-feature-revoked';
 
 /** Fills the window, and is quick for the phone to seal. */
 const FIRST_PAGE_SIZE = 30;
@@ -99,9 +100,6 @@ export function syncThreads(peer: Peer): ThreadSync {
     void reload();
     return () => controller.abort();
   });
-  peer.store.subscribe(({ profile }) => {
-    if (profile && getFeatureRefusal(profile, 'messages'))
-      store.setState(store.getInitialState(), true);
-  });
+  onFeatureRevoked(peer, 'messages', () => store.setState(store.getInitialState(), true));
   return { store, reload, refreshSetup: () => loadSetup(controller.signal) };
 }
