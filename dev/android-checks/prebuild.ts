@@ -10,6 +10,7 @@ const EXPECTED_TEXTS: Record<string, string[]> = {
     'android:allowBackup="false"',
     'android:dataExtractionRules="@xml/data_extraction_rules"',
     'android:usesCleartextTraffic="true"',
+    'tools:replace="android:supportsRtl"',
     'android:scheme="nearside"',
     'android:name="android.intent.action.SEND_MULTIPLE"',
     'android:name="android.permission.SYSTEM_ALERT_WINDOW" tools:node="remove"',

@@ -5,6 +5,9 @@ const withLeftToRightLayout: ConfigPlugin = (config) =>
   withAndroidManifest(config, (mod) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
     application.$['android:supportsRtl'] = 'false';
+    // Without this, a library that declares `true` fails the manifest merge.
+    application.$['tools:replace'] = 'android:supportsRtl';
+    AndroidConfig.Manifest.ensureToolsAvailable(mod.modResults);
     return mod;
   });
 
