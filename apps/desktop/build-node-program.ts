@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import type { FirebaseConfig } from '@nearside/link/firebase/config';
-import { build } from 'esbuild';
+import { build, type BuildOptions } from 'esbuild';
 
 /**
  * Packages that are imported at first use. They load native code or data files from their own
@@ -12,6 +12,17 @@ const EXTERNAL_PACKAGES = ['@napi-rs/keyring', '@jellybrick/dbus-next', 'bonjour
 const COMMONJS_BANNER = `import { createRequire as createBundleRequire } from 'node:module';
 const require = createBundleRequire(import.meta.url), __filename = import.meta.filename;`;
 
+export const NODE_BUNDLE_OPTIONS = {
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  bundle: true,
+  // Keeps each dynamic import in a file of its own, which is read only when it is needed.
+  splitting: true,
+  external: EXTERNAL_PACKAGES,
+  banner: { js: COMMONJS_BANNER },
+} satisfies BuildOptions;
+
 /** Writes `<outputDirectory>/<name>/index.js`, from where `node_modules` must be resolvable. */
 export function buildNodeProgram(
   name: 'main' | 'cli',
@@ -19,19 +30,12 @@ export function buildNodeProgram(
   firebaseConfig: FirebaseConfig | null,
 ) {
   return build({
+    ...NODE_BUNDLE_OPTIONS,
     entryPoints: [join(import.meta.dirname, 'src', name, 'index.ts')],
     outdir: join(outputDirectory, name),
-    platform: 'node',
-    target: 'node20',
-    format: 'esm',
-    bundle: true,
-    // Keeps each dynamic import in a file of its own, which is read only when it is needed.
-    splitting: true,
     minify: true,
     sourcemap: true,
     metafile: true,
-    external: EXTERNAL_PACKAGES,
-    banner: { js: COMMONJS_BANNER },
     define: { FIREBASE_CONFIG: JSON.stringify(firebaseConfig) },
   });
 }

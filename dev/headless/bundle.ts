@@ -1,12 +1,9 @@
 import { join, parse } from 'node:path';
+import { NODE_BUNDLE_OPTIONS } from '@nearside/desktop/build-node-program';
 import { build } from 'esbuild';
 
-/** These load native code, WebAssembly or data files from their own directory. */
-const EXTERNAL_PACKAGES = ['node-sqlite3-wasm', 'sharp', 'firebase'];
-
-/** Bundled CommonJS packages call `require`, which an ES module lacks. */
-const COMMONJS_BANNER = `import { createRequire as createBundleRequire } from 'node:module';
-const require = createBundleRequire(import.meta.url);`;
+/** These load native code or WebAssembly from their own directory. */
+const EXTERNAL_PACKAGES = ['node-sqlite3-wasm', 'sharp'];
 
 /**
  * Bundles a Node entry point, and returns the bundle's path. It runs without the time and memory
@@ -14,15 +11,10 @@ const require = createBundleRequire(import.meta.url);`;
  */
 export async function bundleEntry(entryPath: string, outputDirectory: string): Promise<string> {
   await build({
+    ...NODE_BUNDLE_OPTIONS,
     entryPoints: [entryPath],
     outdir: outputDirectory,
-    platform: 'node',
-    target: 'node20',
-    format: 'esm',
-    bundle: true,
-    splitting: true,
-    external: EXTERNAL_PACKAGES,
-    banner: { js: COMMONJS_BANNER },
+    external: [...NODE_BUNDLE_OPTIONS.external, ...EXTERNAL_PACKAGES],
   });
   return join(outputDirectory, `${parse(entryPath).name}.js`);
 }
