@@ -61,8 +61,4 @@ export interface DesktopContext {
    * created, and clean up in `phone.peer.onDispose`.
    */
   attach<State>(create: (phone: Phone) => State): PhoneStates<State>;
-  /** Shows the UI route `path`, in the open window if there is one. */
-  openWindow(path?: string): Promise<void>;
-  /** Runs `listener` when the companion stops, after the link has stopped. */
-  onStop(listener: () => void | Promise<void>): void;
 }

@@ -101,8 +101,6 @@ async function startParts(
     lan: lanServer.routes,
     api: apiServer.routes,
     attach,
-    openWindow: appWindow.open,
-    onStop: (listener) => cleanups.push(listener),
   };
   const appRouter = createAppRouter({
     context,
