@@ -4,6 +4,8 @@ import type { ActivityEntry, ActivityKind, ActivityStatus } from '../../runtime/
 import type { Tone } from '../../theme';
 import type { IconName } from '../ui/Icon';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export const KIND_ICONS: Record<ActivityKind, IconName> = {
   text: 'chatbubble-outline',
   call: 'call-outline',
@@ -46,7 +48,7 @@ function describeDirection({ kind, direction }: ActivityEntry, computerLabel: st
 export function describeEntry(entry: ActivityEntry, computerLabel: string): string {
   const { bytes, route } = entry;
   const parts = [describeDirection(entry, computerLabel)];
-  if (bytes !== undefined) parts.push(formatBytes(bytes));
+  if (bytes !== undefined) parts.push(formatBytes(bytes).replace(' ', NO_BREAK_SPACE));
   if (route === 'relay') parts.push('Relay');
   return parts.join(' · ');
 }
