@@ -1,3 +1,4 @@
+import { hasErrorCode } from '@nearside/desktop/src/main/storage/files';
 import type { Scheduler } from '@nearside/link';
 import { SimulatedProcess } from './simulated-process';
 
@@ -38,7 +39,7 @@ export class SimulatedDevice<RunningApp extends App> {
         this.app = app;
         process.onKill(() => this.disposeApp(app));
       } catch (error) {
-        const isExpected = this.isDiskFull || !process.isAlive;
+        const isExpected = this.isDiskFull || hasErrorCode(error, 'ENOSPC') || !process.isAlive;
         process.kill();
         if (!isExpected) throw error;
       }
