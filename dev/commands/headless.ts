@@ -30,9 +30,11 @@ const phone = spawnHeadless(
 const processes = [desktop, phone];
 
 await Promise.all(processes.map(({ waitForLine }) => waitForLine('ready')));
+// The signal handlers must exist before a caller sees `ready`.
+const shutdown = waitForShutdown();
 console.log(`desktop pid ${desktop.child.pid}\nphone pid ${phone.child.pid}\nready`);
 
-await Promise.race([waitForShutdown(), desktop.exited, phone.exited]);
+await Promise.race([shutdown, desktop.exited, phone.exited]);
 const hasFailed = processes.some(({ child }) => child.exitCode || child.signalCode);
 await Promise.all(processes.map(({ stop }) => stop()));
 process.exit(hasFailed ? 1 : 0);
