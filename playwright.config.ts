@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './dev/chromium';
 
@@ -9,7 +10,7 @@ export default defineConfig({
   tsconfig: 'e2e/playwright.tsconfig.json',
   testMatch: '*.spec.ts',
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: Math.min(availableParallelism(), 3),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -12,6 +12,7 @@ export default defineConfig({
     isolate: false,
     setupFiles: ['e2e/support/restore-timers.ts'],
     restoreMocks: true,
+    maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 10_000, interval: 20 } },

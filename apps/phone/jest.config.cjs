@@ -25,6 +25,7 @@ module.exports = {
     '/node_modules/react-native-(reanimated|worklets)/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
+  maxWorkers: '100%',
   // The first test of a run waits for Babel to transform React Native.
   testTimeout: 120_000,
 };
