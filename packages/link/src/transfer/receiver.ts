@@ -8,6 +8,7 @@ import {
   type TransferKind,
 } from '@nearside/protocol/features/transfer';
 import pLimit from 'p-limit';
+import { createAttempts } from './attempts';
 import { waitForDelay } from './chunks';
 import { createStreamReceiver } from './inbound-streams';
 import {
@@ -38,23 +39,11 @@ export function createReceiver(context: JobContext): Receiver {
   const stagedJobs = createStagedJobs(context);
   const receiveStream = createStreamReceiver(context);
   /** Each job's open stream, or its wait for an offer. */
-  const attempts = new Map<string, AbortController>();
+  const { abortAttempt, beginAttempt } = createAttempts();
   /** Orders offers and clean-ups, which both change the staging areas. */
   const enqueue = pLimit(1);
   /** The job whose offer is being answered. An `accept` for it needs no event. */
   let answeringId: string | null = null;
-
-  function abortAttempt(record: JobRecord) {
-    attempts.get(record.id)?.abort();
-    attempts.delete(record.id);
-  }
-
-  function beginAttempt(record: JobRecord): AbortSignal {
-    abortAttempt(record);
-    const controller = new AbortController();
-    attempts.set(record.id, controller);
-    return controller.signal;
-  }
 
   const sendReady = ({ id, revision }: JobRecord) => peer.send(readyEvent, { id, revision });
 

@@ -5,6 +5,7 @@ import {
   type Pull,
   type TransferKind,
 } from '@nearside/protocol/features/transfer';
+import { createAttempts } from './attempts';
 import { waitForDelay } from './chunks';
 import type { Content } from './content-types';
 import type { SourceFile } from './file-storage';
@@ -29,21 +30,9 @@ export function assertFileCount(fileCount: number): void {
 /** Drives outgoing jobs. Each has at most one attempt, which a new session replaces. */
 export function createSender(context: JobContext): Sender {
   const { table, storage, scheduler } = context;
-  const attempts = new Map<string, AbortController>();
+  const { abortAttempt, beginAttempt } = createAttempts();
   /** Jobs whose sources are being measured again for a retry. */
   const refreshingIds = new Set<string>();
-
-  function abortAttempt(record: JobRecord) {
-    attempts.get(record.id)?.abort();
-    attempts.delete(record.id);
-  }
-
-  function beginAttempt(record: JobRecord): AbortSignal {
-    abortAttempt(record);
-    const controller = new AbortController();
-    attempts.set(record.id, controller);
-    return controller.signal;
-  }
 
   async function recoverFromError(record: JobRecord, error: unknown) {
     const code = getErrorCode(error);
