@@ -128,7 +128,7 @@ test('resending an unconfirmed text asks first', async ({ desktopPage: page, nod
 test('the search box starts a message to a contact', async ({ desktopPage: page }) => {
   await page.keyboard.press('ControlOrMeta+k');
   await page.getByRole('dialog').getByRole('combobox').fill('lindq');
-  await page.getByRole('option', { name: /Mobile/ }).click();
+  await page.getByRole('option', { name: /^Tom Lindqvist Mobile/ }).click();
   await expect(page.getByRole('button', { name: `Remove ${tom.name}` })).toBeVisible();
   await expect(getComposer(page)).toBeFocused();
 });
