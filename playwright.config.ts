@@ -11,6 +11,8 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   forbidOnly: Boolean(process.env.CI),
   workers: Math.min(availableParallelism(), 3),
+  // The Firestore emulator occasionally stalls a listener, which the relay specs cannot outlast.
+  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
