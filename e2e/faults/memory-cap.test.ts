@@ -7,7 +7,11 @@ import { MAX_UNAUTHENTICATED_COUNT } from '@nearside/desktop/src/main/lan/connec
 import { withCompanion } from '@nearside/desktop/src/main/instance/connect';
 import { startNodePhone } from '@nearside/dev/devices/node-phone';
 import { pairWithQrCode } from '@nearside/dev/devices/pairing';
-import { readListeningReport, spawnHeadless } from '@nearside/dev/headless/processes';
+import {
+  bundleHeadless,
+  readListeningReport,
+  spawnHeadless,
+} from '@nearside/dev/headless/processes';
 import { systemScheduler } from '@nearside/link';
 import { createKeyPair, createSignedEvent, KB, MAX_ENVELOPE_LENGTH, MB } from '@nearside/protocol';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -17,6 +21,9 @@ import { RECIPIENT } from './user';
 const MAX_HEAP_MB = 128;
 /** Also covers buffers, which are outside the heap. Linux enforces it. */
 const MAX_DATA_BYTES = 512 * MB;
+/** From Node 24, V8 reserves this much more address space for code, which the limit also counts. */
+const EXTRA_CODE_RANGE_BYTES = parseInt(process.versions.node, 10) >= 24 ? 384 * MB : 0;
+const DATA_LIMIT_KB = (MAX_DATA_BYTES + EXTRA_CODE_RANGE_BYTES) / KB;
 const CONNECTION_COUNT = 2 * MAX_UNAUTHENTICATED_COUNT;
 /** On every connection together, this is twice the cap. */
 const PAYLOAD = Buffer.alloc((2 * MAX_DATA_BYTES) / CONNECTION_COUNT, 'x');
@@ -27,8 +34,9 @@ let companion, phone, pairingId, lanPort, apiPort;
 
 beforeAll(async () => {
   companion = spawnHeadless('desktop', ['--data-directory', dataDirectory], {
-    commandPrefix: ['sh', '-c', `ulimit -d ${MAX_DATA_BYTES / KB} && exec "$@"`, 'sh'],
+    commandPrefix: ['sh', '-c', `ulimit -d ${DATA_LIMIT_KB} && exec "$@"`, 'sh'],
     nodeFlags: [`--max-old-space-size=${MAX_HEAP_MB}`],
+    bundlePath: await bundleHeadless('desktop'),
   });
   const { endpoint, uiUrl, qrCode } = await readListeningReport(companion);
   [lanPort, apiPort] = [endpoint.port, Number(new URL(uiUrl).port)];
