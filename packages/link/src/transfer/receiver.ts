@@ -7,7 +7,7 @@ import {
   type OfferAnswer,
   type TransferKind,
 } from '@nearside/protocol/features/transfer';
-import pLimit from 'p-limit';
+import { createSerialQueue } from '../tasks/serial-queue';
 import { createAttempts } from './attempts';
 import { waitForDelay } from './chunks';
 import { createStreamReceiver } from './inbound-streams';
@@ -41,7 +41,7 @@ export function createReceiver(context: JobContext): Receiver {
   /** Each job's open stream, or its wait for an offer. */
   const { abortAttempt, beginAttempt } = createAttempts();
   /** Orders offers and clean-ups, which both change the staging areas. */
-  const enqueue = pLimit(1);
+  const enqueue = createSerialQueue();
   /** The job whose offer is being answered. An `accept` for it needs no event. */
   let answeringId: string | null = null;
 
